@@ -1,0 +1,2 @@
+export * from './consentState';
+export * from './starterTemplate';
