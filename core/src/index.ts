@@ -1,3 +1,4 @@
+export * from './alignment';
 export * from './birthDate';
 export * from './consent';
 export * from './countries';
