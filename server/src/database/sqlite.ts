@@ -1,0 +1,31 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect, sql } from 'kysely';
+
+import { migrate } from './migrations';
+import type { Database, Tables } from './tables';
+
+/** Opens a file, or `:memory:`, and brings it to the present format. */
+export async function openSqlite(file: string): Promise<Database> {
+  const connection = new Sqlite(file);
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: connection }) });
+  try {
+    connection.pragma('journal_mode = WAL');
+    // These last only as long as the connection.
+    connection.pragma('synchronous = FULL');
+    connection.pragma('secure_delete = ON');
+    connection.pragma('foreign_keys = ON');
+    // Kysely runs SQLite's migrations outside a transaction, where a crash would leave half of one.
+    connection.exec('BEGIN IMMEDIATE');
+    await migrate(db);
+    connection.exec('COMMIT');
+  } catch (error) {
+    connection.close();
+    throw error;
+  }
+  return {
+    db,
+    async scrub() {
+      await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+    },
+  };
+}

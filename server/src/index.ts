@@ -1,0 +1,2 @@
+export type { RunningServer } from './app';
+export { startServer, type ServerOptions } from './startServer';
