@@ -5,7 +5,7 @@ import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { version } from '../package.json';
+import { version } from '../../package.json';
 import { SECURITY_SCHEMES, requireToken } from './auth/guard';
 import { accountRoutes, signInRoutes } from './auth/routes';
 import { clinicRoutes } from './clinics/routes';

@@ -6,30 +6,36 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 
 import { apiRoutes } from './api';
 import type { Context } from './context';
+import { OperatorError, codeOf } from './errors';
 import { scheduleHousekeeping } from './housekeeping';
 import { noSuchAddress, replyWithError } from './http/errorReplies';
-import { logRequest } from './http/logging';
+import { logRequest, loggerFor, type LogOptions } from './http/logging';
 import { SECURITY_HEADERS } from './http/securityHeaders';
 import { validateWithZod } from './http/validation';
-import { webRoutes } from './web/routes';
+import { webRoutes } from './webApp/routes';
 
 /** Pushes and uploads have limits of their own. */
 const BODY_BYTES = 256 * 1024;
 const SLOWEST_REQUEST_MS = 5 * MINUTE_MS;
 const SHUTDOWN_GRACE_MS = 5 * SECOND_MS;
 
-export type HttpOptions = {
-  /** Receives a line of JSON for each request and each fault. Without it, nothing is logged. */
-  log?: (line: string) => void;
+const LISTEN_PROBLEMS: Record<string, string> = {
+  EADDRINUSE: 'the port is in use. Stop the other program, or set PORT.',
+  EACCES: 'this user may not use the port. Set PORT to 1024 or above.',
+  EADDRNOTAVAIL: 'this machine has no such address. Check HOST.',
+  ENOTFOUND: 'the name is unknown. Check HOST.',
+};
+
+export type HttpOptions = LogOptions & {
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string[];
 };
 export type ServeOptions = { host?: string; port?: number; webRoot?: string };
 export type RunningServer = { url: string; close: () => Promise<void> };
 
-export function createApp({ log, trustProxy }: HttpOptions = {}): FastifyInstance {
+export function createApp({ trustProxy, ...logging }: HttpOptions = {}): FastifyInstance {
   const app = Fastify({
-    logger: log ? { stream: { write: log }, base: null, redact: ['req', 'res', 'err'] } : false,
+    logger: loggerFor(logging),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy,
     bodyLimit: BODY_BYTES,
@@ -42,7 +48,7 @@ export function createApp({ log, trustProxy }: HttpOptions = {}): FastifyInstanc
   app.setSerializerCompiler(() => (body) => JSON.stringify(body));
   app.setErrorHandler(replyWithError);
   app.setNotFoundHandler((request, reply) => replyWithError(noSuchAddress(), request, reply));
-  if (log) app.addHook('onResponse', logRequest);
+  app.addHook('onResponse', logRequest);
   return app;
 }
 
@@ -65,7 +71,8 @@ export async function serve(
     await app.listen({ host, port });
   } catch (error) {
     await close();
-    throw error;
+    const problem = LISTEN_PROBLEMS[codeOf(error) ?? ''];
+    throw problem ? new OperatorError(`Can't listen on ${host}, port ${port}: ${problem}`) : error;
   }
   const address = app.server.address() as AddressInfo;
   return { url: `http://${isIPv6(host) ? `[${host}]` : host}:${address.port}`, close };

@@ -1,4 +1,5 @@
-import { chmod, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { chmod, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
@@ -8,6 +9,15 @@ import { OperatorError, codeOf, onCode, reasonOf } from './errors';
 
 export const databaseFileIn = (folder: string) => path.join(folder, 'clinic.sqlite');
 export const mediaFolderIn = (folder: string) => path.join(folder, 'media');
+export const stagingFolderIn = (folder: string) => path.join(folder, 'restore-in-progress');
+
+export const removeFolder = (folder: string) => rm(folder, { recursive: true, force: true });
+
+export function requireDatabaseIn(dataDir: string): void {
+  if (!existsSync(databaseFileIn(dataDir))) {
+    throw new OperatorError(`There is no clinic data in ${dataDir}. Check DATA_DIR.`);
+  }
+}
 
 export async function makePrivateFolder(folder: string): Promise<void> {
   try {
@@ -42,5 +52,7 @@ export async function claimDataFolder(dataDir: string): Promise<() => void> {
     if (codeOf(error) !== 'SQLITE_BUSY') throw error;
     throw new OperatorError(`A server is using ${dataDir}. Stop it first.`);
   }
+  // A restore that was killed left a copy of the records, which no purge would reach.
+  await removeFolder(stagingFolderIn(dataDir));
   return () => lock.close();
 }

@@ -1,5 +1,5 @@
 import { createApp, serve, type HttpOptions, type RunningServer, type ServeOptions } from './app';
-import { RELEASE_POLICY } from './auth/policy';
+import { RELEASE_POLICY, type AuthPolicy } from './auth/policy';
 import { openPostgres } from './database/postgres';
 import { openSqlite } from './database/sqlite';
 import {
@@ -28,7 +28,10 @@ async function openMedia({ dataDir, s3 }: StorageOptions) {
   return diskStore(mediaFolderIn(dataDir));
 }
 
-export async function startServer(options: ServerOptions): Promise<RunningServer> {
+export async function startWithPolicy(
+  policy: AuthPolicy,
+  options: ServerOptions,
+): Promise<RunningServer> {
   const { dataDir, databaseUrl, now = () => new Date() } = options;
   const closers: (() => unknown)[] = [];
   async function close() {
@@ -41,7 +44,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     closers.push(() => database.db.destroy());
     const media = await openMedia(options);
     closers.push(() => media.close?.());
-    const context = { ...database, media, now, policy: RELEASE_POLICY };
+    const context = { ...database, media, now, policy };
     const server = await serve(createApp(options), context, options);
     closers.push(server.close);
     return { url: server.url, close };
@@ -50,3 +53,5 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     throw error;
   }
 }
+
+export const startServer = (options: ServerOptions) => startWithPolicy(RELEASE_POLICY, options);

@@ -3,6 +3,7 @@ import { Semaphore } from 'async-mutex';
 import ipaddr from 'ipaddr.js';
 
 import type { Context } from '../context';
+import type { Db } from '../database/tables';
 import { ApiError } from '../errors';
 import { digestOf } from './secrets';
 
@@ -51,6 +52,11 @@ export function spendTry({ db, now }: Context, allowances: Allowance[]) {
     }
     return spent;
   });
+}
+
+export async function refillAllowances(db: Db, allowances: Allowance[]): Promise<void> {
+  const subjects = allowances.map(({ subject }) => digestOf(subject));
+  await db.deleteFrom('attempts').where('subject_hash', 'in', subjects).execute();
 }
 
 // Few at once: scrypt shares Node's thread pool with media writes, and a crowd of right passwords

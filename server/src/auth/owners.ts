@@ -5,17 +5,23 @@ import { HOUR_MS, MINUTE_MS, type Credentials, type Grant, type SignedIn } from 
 import type { Context } from '../context';
 import type { Db, Tables } from '../database/tables';
 import { ApiError } from '../errors';
-import { limitGuesses, networkOf, spendTry } from './attempts';
+import { limitGuesses, networkOf, refillAllowances, spendTry } from './attempts';
 import { hashPassword, passwordMatches } from './passwords';
 import { beginSignIn, holdSignIn, issueGrant, type Caller } from './signIns';
 
-const PER_ACCOUNT = { tries: 10, windowMs: 15 * MINUTE_MS };
-const PER_ADDRESS = { ...PER_ACCOUNT, tries: 15 };
+const wrongTries = (tries: number, subject: string) => ({
+  subject,
+  tries,
+  windowMs: 15 * MINUTE_MS,
+});
+const signInsTo = (email: string) => wrongTries(10, `sign-in to ${email}`);
+const signInsFrom = (address: string) => wrongTries(15, `sign-in from ${networkOf(address)}`);
+const reauthsOf = (ownerId: string) => wrongTries(10, `reauth ${ownerId}`);
 
 const wrongCredentials = () =>
   new ApiError('wrong_credentials', 'The e-mail address or the password is wrong.');
 
-export const findOwner = (db: Db, column: 'id' | 'email', value: string) =>
+const findOwner = (db: Db, column: 'id' | 'email', value: string) =>
   db.selectFrom('owners').selectAll().where(column, '=', value).executeTakeFirst();
 
 async function ownerWithPassword(
@@ -71,10 +77,7 @@ export async function signUp(context: Context, { email, password }: Credentials,
 }
 
 export async function signIn(context: Context, { email, password }: Credentials, address: string) {
-  const allowances = [
-    { subject: `sign-in from ${networkOf(address)}`, ...PER_ADDRESS },
-    { subject: `sign-in to ${email}`, ...PER_ACCOUNT },
-  ];
+  const allowances = [signInsFrom(address), signInsTo(email)];
   const owner = await limitGuesses(context, allowances, () =>
     ownerWithPassword(context, 'email', email, password),
   );
@@ -88,7 +91,7 @@ export async function reauthenticate(
   { ownerId, tokenHash }: Caller,
   password: string,
 ): Promise<Grant> {
-  const allowances = [{ subject: `reauth ${ownerId}`, ...PER_ACCOUNT }];
+  const allowances = [reauthsOf(ownerId)];
   const owner = await limitGuesses(context, allowances, () =>
     ownerWithPassword(context, 'id', ownerId, password),
   );
@@ -115,4 +118,16 @@ export async function setPassword(
     }
     await ended.execute();
   });
+}
+
+/** For an Owner who is locked out. Answers whether the account exists. */
+export async function replacePassword(
+  context: Pick<Context, 'db' | 'policy'>,
+  { email, password }: Credentials,
+): Promise<boolean> {
+  const owner = await findOwner(context.db, 'email', email);
+  if (!owner) return false;
+  await setPassword(context, { ownerId: owner.id }, password);
+  await refillAllowances(context.db, [signInsTo(email), reauthsOf(owner.id)]);
+  return true;
 }

@@ -50,7 +50,7 @@ export function createClinic(
 
     const problem = problemWith(sent, ownerId);
     if (problem) throw new ApiError('invalid_request', problem);
-    return Ledger.write(tx, head.id, now, async (ledger) => {
+    return Ledger.write({ db: tx, now }, head.id, async (ledger) => {
       for (const entry of firstEntries) ledger.put(withFields(entry, {}, {}));
       return ledger.head;
     });

@@ -69,6 +69,7 @@ async function createClinicTables({ schema }: Kysely<unknown>) {
     .addColumn('clinic_id', 'text', required)
     .addColumn('patient_id', 'text', required)
     .addColumn('purged_at', 'bigint', required)
+    .addColumn('scrubbed_at', 'bigint')
     .addPrimaryKeyConstraint('purge_cleanups_by_patient', ['clinic_id', 'patient_id'])
     .execute();
 }

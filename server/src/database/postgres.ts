@@ -33,6 +33,7 @@ export async function openPostgres(url: string): Promise<Database> {
     db,
     async scrub() {
       await sql`VACUUM (SKIP_LOCKED) records`.execute(db);
+      return true;
     },
   };
 }

@@ -25,7 +25,10 @@ export async function openSqlite(file: string): Promise<Database> {
   return {
     db,
     async scrub() {
-      await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+      // secure_delete misses the copies that a row leaves as SQLite moves it between pages.
+      await sql`VACUUM`.execute(db);
+      const { rows } = await sql<{ busy: number }>`PRAGMA wal_checkpoint(TRUNCATE)`.execute(db);
+      return rows[0]?.busy === 0; // A running backup keeps the log from being emptied.
     },
   };
 }

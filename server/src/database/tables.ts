@@ -20,7 +20,12 @@ export type Tables = {
     entry: string;
   };
   applied_patches: { clinic_id: string; id: string; patient_id: string | null };
-  purge_cleanups: { clinic_id: string; patient_id: string; purged_at: number };
+  purge_cleanups: {
+    clinic_id: string;
+    patient_id: string;
+    purged_at: number;
+    scrubbed_at: number | null;
+  };
 };
 
 /** A connection pool or a transaction. */
@@ -28,6 +33,6 @@ export type Db = Kysely<Tables>;
 
 export type Database = {
   db: Db;
-  /** Removes what deleted rows left behind in the database's files. */
-  scrub: () => Promise<void>;
+  /** Removes what deleted rows left in the files. Answers false if it must be tried again. */
+  scrub: () => Promise<boolean>;
 };

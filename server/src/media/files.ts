@@ -5,7 +5,8 @@ import type { Db } from '../database/tables';
 import { ApiError } from '../errors';
 import { isWholeJpeg, isWholePng } from './imageFormats';
 
-const HOLDER: Record<MediaKind, RecordType> = {
+/** The kind of record that each kind of file belongs to. */
+export const HOLDER: Record<MediaKind, RecordType> = {
   photo: 'photo',
   thumb: 'photo',
   signature: 'consent',

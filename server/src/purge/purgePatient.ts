@@ -2,9 +2,8 @@ import { formatDate, purgeAllowedFrom } from '@clinic/core';
 
 import type { Context } from '../context';
 import { ApiError } from '../errors';
-import { changeClinic } from '../sync/changeClinic';
-import type { Ledger } from '../sync/ledger';
-import { eraseTraces } from './cleanup';
+import { Ledger } from '../sync/ledger';
+import { finishPurges } from './cleanup';
 import { newMarker } from './marker';
 
 function checkWaitIsOver(ledger: Ledger, patientId: string) {
@@ -19,17 +18,17 @@ function checkWaitIsOver(ledger: Ledger, patientId: string) {
   }
 }
 
+async function replaceWithMarker(ledger: Ledger, patientId: string) {
+  await ledger.loadRecords([patientId]);
+  const type = ledger.filing(patientId)?.type;
+  if (type === 'purge') return;
+  if (type !== 'patient') throw new ApiError('not_found', 'This clinic has no such patient.');
+  checkWaitIsOver(ledger, patientId);
+  const record = newMarker(patientId, ledger.now, ledger.clinic.purge_secret);
+  ledger.purge({ type: 'purge', record });
+}
+
 export async function purgePatient(context: Context, clinicId: string, patientId: string) {
-  const isRepeat = await changeClinic(context, clinicId, async (ledger) => {
-    await ledger.loadRecords([patientId]);
-    const type = ledger.filing(patientId)?.type;
-    if (type === 'purge') return true;
-    if (type !== 'patient') throw new ApiError('not_found', 'This clinic has no such patient.');
-    checkWaitIsOver(ledger, patientId);
-    const record = newMarker(patientId, ledger.now, ledger.clinic.purge_secret);
-    ledger.purge({ type: 'purge', record });
-    return false;
-  });
-  // The first try may have failed between the records and the files.
-  if (isRepeat) await eraseTraces(context, [{ clinic_id: clinicId, patient_id: patientId }]);
+  await Ledger.write(context, clinicId, (ledger) => replaceWithMarker(ledger, patientId));
+  await finishPurges(context);
 }

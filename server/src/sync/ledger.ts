@@ -1,5 +1,6 @@
 import { patientIdOf, type Entry, type Patch, type RecordType } from '@clinic/core';
 
+import type { Context } from '../context';
 import type { Db, Tables } from '../database/tables';
 import type { ClinicHead } from './cursor';
 
@@ -31,23 +32,25 @@ export class Ledger {
     this.counter = clinic.counter;
   }
 
-  /** Locks the clinic until `tx` ends. Counters thus commit in order, and no pull skips one. */
-  static async write<T>(
-    tx: Db,
+  /** Locks the clinic until the commit. Counters thus commit in order, and no pull skips one. */
+  static write<T>(
+    { db, now }: Pick<Context, 'db' | 'now'>,
     clinicId: string,
-    now: () => Date,
     work: (ledger: Ledger) => Promise<T>,
   ): Promise<T> {
-    const clinic = await tx
-      .updateTable('clinics')
-      .set((eb) => ({ counter: eb.ref('counter') }))
-      .where('id', '=', clinicId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    const ledger = new Ledger(tx, clinic, now());
-    const result = await work(ledger);
-    await ledger.save();
-    return result;
+    async function writeIn(tx: Db) {
+      const clinic = await tx
+        .updateTable('clinics')
+        .set((eb) => ({ counter: eb.ref('counter') }))
+        .where('id', '=', clinicId)
+        .returningAll()
+        .executeTakeFirstOrThrow();
+      const ledger = new Ledger(tx, clinic, now());
+      const result = await work(ledger);
+      await ledger.save();
+      return result;
+    }
+    return db.isTransaction ? writeIn(db) : db.transaction().execute(writeIn);
   }
 
   get head(): ClinicHead {

@@ -1,11 +1,16 @@
 import { changedPatientId, type Change, type PushResult, type Refusal } from '@clinic/core';
 
+import type { Context } from '../context';
+import { finishPurges } from '../purge/cleanup';
 import { applyChange, type Pusher } from './applyChange';
 import { counterOf, cursorAt } from './cursor';
-import type { Ledger } from './ledger';
+import { Ledger } from './ledger';
 import type { SyncTimes } from './pull';
+import { readChange } from './rules/readChange';
 import { collectReferences } from './rules/references';
 import { Refused } from './rules/refused';
+
+type PushOutcome = Omit<PushResult, keyof SyncTimes>;
 
 async function loadAllNamedBy(changes: Change[], ledger: Ledger) {
   const targets = new Set<string>();
@@ -23,11 +28,11 @@ async function loadAllNamedBy(changes: Change[], ledger: Ledger) {
 }
 
 /** Applies changes in order. Those that couldn't be read keep their place, as refusals. */
-export async function applyPush(
+async function applyAll(
   pusher: Pusher,
   cursor: string | undefined,
   changes: (Change | Refused)[],
-): Promise<Omit<PushResult, keyof SyncTimes>> {
+): Promise<PushOutcome> {
   const { ledger } = pusher;
   let deviceHoldsAll = !!cursor && counterOf(cursor, ledger.head) === ledger.head.counter;
   await loadAllNamedBy(
@@ -53,4 +58,18 @@ export async function applyPush(
     patched: [...patchedIds].flatMap((id) => ledger.entry(id) ?? []),
     cursor: deviceHoldsAll ? cursorAt(ledger.head, ledger.head.counter) : null,
   };
+}
+
+export async function push(
+  context: Context,
+  { clinicId, granted }: { clinicId: string; granted: boolean },
+  sent: { cursor?: string; changes: unknown[] },
+): Promise<PushOutcome> {
+  const changes = sent.changes.map(readChange);
+  const { outcome, purged } = await Ledger.write(context, clinicId, async (ledger) => ({
+    outcome: await applyAll({ ledger, granted }, sent.cursor, changes),
+    purged: ledger.purgedPatientIds.size > 0,
+  }));
+  if (purged) await finishPurges(context);
+  return outcome;
 }

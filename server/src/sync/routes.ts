@@ -10,10 +10,8 @@ import type { FastifyRequest } from 'fastify';
 import { callerOf, clinicOf, hasGrant } from '../auth/guard';
 import type { Context } from '../context';
 import { answers, sendJsonText, type Routes } from '../http/routes';
-import { changeClinic } from './changeClinic';
 import { pullPageJson, type SyncTimes } from './pull';
-import { applyPush } from './push';
-import { readChange } from './rules/readChange';
+import { push } from './push';
 
 export const syncTimes = ({ now }: Context, request: FastifyRequest): SyncTimes => ({
   serverTime: now().toISOString(),
@@ -47,12 +45,8 @@ export const syncRoutes: Routes = async (app, { context }) => {
       },
     },
     async (request) => {
-      const clinic = clinicOf(request);
-      const granted = await hasGrant(context, request);
-      const changes = request.body.changes.map(readChange);
-      const outcome = await changeClinic(context, clinic.id, (ledger) =>
-        applyPush({ ledger, granted }, request.body.cursor, changes),
-      );
+      const sender = { clinicId: clinicOf(request).id, granted: await hasGrant(context, request) };
+      const outcome = await push(context, sender, request.body);
       return { ...outcome, ...syncTimes(context, request) };
     },
   );
