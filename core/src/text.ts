@@ -41,3 +41,6 @@ export const foldText = (text: string): string =>
 
 /** Code-unit order, for keys and ISO times. `localeCompare` is far too slow on Hermes. */
 export const compareText = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+export const countOf = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,0 +1,23 @@
+import type { Host } from './host';
+
+const RELOAD_GRACE_MS = 500;
+
+export const host: Host = {
+  defaultServerUrl: window.location.origin,
+  serverIsChoosable: false,
+  // `claim` admits only secure contexts, which leaves plain HTTP to this machine alone.
+  allowsPlainHttp: true,
+
+  claim: (onProblem) =>
+    new Promise((resolve) => {
+      if (!window.isSecureContext) return onProblem('needsHttps');
+      const waiting = setTimeout(() => onProblem('openElsewhere'), RELOAD_GRACE_MS);
+      // Two tabs would overwrite each other's queue. The lock is held until this one closes.
+      void navigator.locks.request('clinic-photo-consent', () => {
+        clearTimeout(waiting);
+        void navigator.storage.persist();
+        resolve();
+        return new Promise<never>(() => undefined);
+      });
+    }),
+};

@@ -1,0 +1,6 @@
+import { Image } from 'expo-image';
+
+/** Drops the copies of photos that live outside the media folder, after a purge or a sign-out. */
+export async function dropPhotoCopies(): Promise<void> {
+  await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+}
