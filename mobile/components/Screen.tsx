@@ -1,0 +1,98 @@
+import { clsx } from 'clsx';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { colors } from '@/theme/tokens';
+
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+/** Fills the window, clear of the system bars. `night` is the black of the camera and Compare. */
+export function Screen({ night, children }: { night?: boolean; children: ReactNode }) {
+  return (
+    // The keyboard must never resize the camera's frame.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!night}
+      style={{ flex: 1, backgroundColor: night ? colors.black : colors.ground }}
+    >
+      {night && <StatusBar style="light" />}
+      <SafeAreaView style={{ flex: 1 }}>{children}</SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The whole width of a phone, and a centred column on a tablet. */
+export const Column = ({ className, ...props }: ViewProps) => (
+  <View className={clsx('w-full max-w-column self-center', className)} {...props} />
+);
+
+export function ScrollColumn({ centred, children }: { centred?: boolean; children: ReactNode }) {
+  return (
+    <ScrollView
+      contentContainerStyle={{ flexGrow: 1, justifyContent: centred ? 'center' : 'flex-start' }}
+      keyboardShouldPersistTaps="handled"
+    >
+      <Column className="gap-5 px-4 pb-8 pt-3">{children}</Column>
+    </ScrollView>
+  );
+}
+
+type HeaderProps = {
+  title?: string;
+  onBack?: () => void;
+  left?: ReactNode;
+  right?: ReactNode;
+  night?: boolean;
+};
+
+export function Header({ title, onBack, left, right, night }: HeaderProps) {
+  const Bar = night ? View : Column;
+  return (
+    <Bar className="min-h-15 flex-row items-center gap-2 px-4 py-2">
+      <View className="min-w-20 flex-row">
+        {onBack && (
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            look={night ? 'night' : 'white'}
+            onPress={onBack}
+          />
+        )}
+        {left}
+      </View>
+      <View className="flex-1">
+        {title ? (
+          <Text
+            className="text-center"
+            role="heading"
+            tone={night ? 'white' : 'black'}
+            variant="headline"
+          >
+            {title}
+          </Text>
+        ) : null}
+      </View>
+      <View className="min-w-20 flex-row justify-end gap-2">{right}</View>
+    </Bar>
+  );
+}
+
+type PageProps = Omit<HeaderProps, 'night'> & {
+  children: ReactNode;
+  footer?: ReactNode;
+  centred?: boolean;
+};
+
+/** A header over a scrolling column, with an optional fixed foot for the main action. */
+export function Page({ children, footer, centred, ...header }: PageProps) {
+  return (
+    <Screen>
+      <Header {...header} />
+      <ScrollColumn centred={centred}>{children}</ScrollColumn>
+      {footer ? <Column className="gap-2 px-4 py-3">{footer}</Column> : null}
+    </Screen>
+  );
+}
