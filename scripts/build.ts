@@ -1,0 +1,41 @@
+// Builds dist/ (the server's command and the browser app) if its sources have changed.
+import { createHash } from 'node:crypto';
+import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { buildSync } from 'esbuild';
+import { globSync } from 'tinyglobby';
+
+import { ROOT, expoExport } from './expo';
+
+const DIST = path.join(ROOT, 'dist');
+const STAMP = path.join(DIST, '.web-sources');
+
+function webSourcesHash(): string {
+  const files = globSync(['{core,mobile}/**', 'package-lock.json'], {
+    cwd: ROOT,
+    ignore: ['**/node_modules', '**/testing', '**/*.test.*', 'mobile/{ios,android}'],
+  });
+  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
+  const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
+  for (const file of files.sort()) hash.update(file).update(readFileSync(path.join(ROOT, file)));
+  return hash.digest('hex');
+}
+
+buildSync({
+  entryPoints: [path.join(ROOT, 'server/src/cli.ts')],
+  outfile: path.join(DIST, 'cli.js'),
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  external: ['better-sqlite3', 'pg-native'],
+  logLevel: 'error',
+});
+
+const sources = webSourcesHash();
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
+  console.error('Building the browser app…');
+  rmSync(STAMP, { force: true });
+  expoExport(['web'], path.join(DIST, 'web'));
+  writeFileSync(STAMP, sources);
+}
