@@ -1,0 +1,38 @@
+import { test as base, expect } from '@playwright/test';
+
+import { SampleClinic } from '../../demo/SampleClinic';
+import { App } from './App';
+import { TestServer } from './TestServer';
+
+export { expect };
+export { OWNER } from '../../demo/SampleClinic';
+
+export const NURSE = { name: 'Noor Haddad', pin: '004217' };
+
+export const test = base.extend<{
+  server: TestServer;
+  /** A clinic on its trial, which a test fills and reads back through the API. */
+  clinic: SampleClinic;
+  app: App;
+  secondApp: App;
+}>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  server: async ({}, provide) => {
+    const server = new TestServer();
+    await server.start();
+    await provide(server);
+    await server.remove();
+  },
+  clinic: async ({ server }, provide) => provide(await SampleClinic.create(server.url)),
+  app: async ({ server, page }, provide) => {
+    const uncaught = [];
+    page.on('pageerror', (error) => uncaught.push(error.stack));
+    await provide(new App(page, server.url));
+    expect(uncaught).toEqual([]);
+  },
+  secondApp: async ({ server, browser }, provide) => {
+    const context = await browser.newContext();
+    await provide(new App(await context.newPage(), server.url));
+    await context.close();
+  },
+});
