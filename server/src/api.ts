@@ -37,8 +37,11 @@ const signedInRoutes: Routes = async (app, { context }) => {
 };
 
 export const apiRoutes: Routes = async (app, { context }) => {
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', async ({ headers }, reply) => {
     reply.header('cache-control', 'no-store');
+    // HTTP clients label even an empty body, which Fastify would then fail to parse.
+    const hasBody = headers['transfer-encoding'] ?? Number(headers['content-length']) > 0;
+    if (!hasBody) delete headers['content-type'];
   });
   // Each page is compressed for one reader, so the quickest setting wins.
   await app.register(compress, {

@@ -40,6 +40,9 @@ export function createApp({ trustProxy, ...logging }: HttpOptions = {}): Fastify
     trustProxy,
     bodyLimit: BODY_BYTES,
     requestTimeout: SLOWEST_REQUEST_MS,
+    // Refusing the whole body would let one bad change block the rest of its push.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
     return503OnClosing: false,
     frameworkErrors: replyWithError,
   });

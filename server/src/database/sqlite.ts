@@ -1,6 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { Kysely, SqliteDialect, sql } from 'kysely';
 
+import { OperatorError, codeOf } from '../errors';
 import { migrate } from './migrations';
 import type { Database, Tables } from './tables';
 
@@ -20,7 +21,8 @@ export async function openSqlite(file: string): Promise<Database> {
     connection.exec('COMMIT');
   } catch (error) {
     connection.close();
-    throw error;
+    if (!/^SQLITE_(NOTADB|CORRUPT)/.test(codeOf(error) ?? '')) throw error;
+    throw new OperatorError(`${file} is damaged. Restore a backup.`);
   }
   return {
     db,

@@ -36,9 +36,9 @@ function demandGrant({ granted }: Pusher) {
   if (!granted) throw new Refused('reauth_required', REAUTH_MESSAGE);
 }
 
-function store(pusher: Pusher, op: Change['op'], write: Write) {
+function store(pusher: Pusher, write: Write) {
   const { ledger } = pusher;
-  const { entry, values } = write;
+  const { op, entry, values } = write;
   if (needsGrant(write)) demandGrant(pusher);
   checkRecordRules(write, ledger.now);
   const source = { type: entry.type, patientId: patientIdOf(entry), recovered: op === 'recover' };
@@ -62,7 +62,7 @@ function create(pusher: Pusher, change: Create): boolean {
   const asSent = !deleted && !('stamps' in change.record);
   const stamps: Stamps = deleted ? { deletedAt: pusher.ledger.now.getTime() } : {};
   const entry = asSent ? change : withFields(change, {}, stamps);
-  store(pusher, 'create', { entry, values: entry.record });
+  store(pusher, { op: 'create', entry, values: entry.record });
   return asSent;
 }
 
@@ -80,7 +80,7 @@ function patch(pusher: Pusher, change: Patch) {
     stamps[field] = Math.max(ledger.now.getTime(), (stamps[field] ?? 0) + 1);
   }
   const entry = withFields(previous, change.fields, stamps);
-  store(pusher, 'patch', { entry, previous, values: change.fields });
+  store(pusher, { op: 'patch', entry, previous, values: change.fields });
   ledger.noteApplied(change);
 }
 
@@ -104,7 +104,7 @@ function recover(pusher: Pusher, change: Recover) {
   }
   if (!previous) {
     const entry = withFields(change, {}, offered);
-    return store(pusher, 'recover', { entry, values: entry.record });
+    return store(pusher, { op: 'recover', entry, values: entry.record });
   }
 
   const held = stampsOf(previous);
@@ -112,7 +112,7 @@ function recover(pusher: Pusher, change: Recover) {
   if (newer.length === 0) return;
   const values = pick<unknown>(change.record, newer);
   const entry = withFields(previous, values, { ...held, ...pick(offered, newer) });
-  store(pusher, 'recover', { entry, previous, values });
+  store(pusher, { op: 'recover', entry, previous, values });
 }
 
 /**

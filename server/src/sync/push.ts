@@ -46,7 +46,7 @@ async function applyAll(
     try {
       if (change instanceof Refused) throw change;
       if (!applyChange(pusher, change)) deviceHoldsAll = false;
-      if (change.op === 'patch') patchedIds.add(change.recordId);
+      else if (change.op === 'patch') patchedIds.add(change.recordId);
     } catch (error) {
       if (!(error instanceof Refused)) throw error;
       refused.push({ index, code: error.code, message: error.message });

@@ -24,6 +24,11 @@ export async function outcomeOf(pending: Answer | Promise<Answer>): Promise<stri
   return status < 400 ? String(status) : `${status} ${(body as ErrorBody).code}`;
 }
 
+async function bodyOfSuccess<T>(answer: Answer<T>): Promise<T> {
+  if (answer.status >= 400) throw new Error(`The server answered ${await outcomeOf(answer)}.`);
+  return answer.body;
+}
+
 /** Calls the API as a device would. */
 export class Client {
   constructor(
@@ -64,9 +69,7 @@ export class Client {
   }
 
   async succeed<T>(method: string, route: string, body?: unknown): Promise<T> {
-    const answer = await this.call<T>(method, route, body);
-    if (answer.status >= 400) throw new Error(`${method} ${route}: ${await outcomeOf(answer)}`);
-    return answer.body;
+    return bodyOfSuccess(await this.call<T>(method, route, body));
   }
 
   signIn(email: string, password = PASSWORD) {
@@ -120,6 +123,10 @@ export class Client {
 
   upload(key: string, bytes: Buffer) {
     return this.with({ 'content-type': mediaTypeOf(key) }).call('PUT', `/media/${key}`, bytes);
+  }
+
+  async store(key: string, bytes: Buffer) {
+    await bodyOfSuccess(await this.upload(key, bytes));
   }
 
   download(key: string) {

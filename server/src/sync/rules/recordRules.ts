@@ -6,6 +6,7 @@ import {
   isAdultOn,
   mediaKeyFor,
   pinSecretSchema,
+  type Change,
   type Clinic,
   type Entry,
   type Patient,
@@ -16,6 +17,7 @@ import { Refused } from './refused';
 
 /** A record as it would be stored. */
 export type Write = {
+  op: Change['op'];
   entry: Entry;
   /** What the server holds now, unless the record is new to it. */
   previous?: Entry;
@@ -31,9 +33,10 @@ export function checkClinicId({ type, record }: Entry, clinicId: string): void {
 }
 
 /** Every device holds the Owner's token, so the token alone doesn't show that the Owner is there. */
-export function needsGrant({ entry, previous, values }: Write): boolean {
+export function needsGrant({ op, entry, previous, values }: Write): boolean {
   if (entry.type === 'patient') {
-    return previous ? 'deletedAt' in values : entry.record.deletedAt !== null;
+    // A lost, deleted patient comes back without it, so that their withdrawals can land.
+    return previous ? 'deletedAt' in values : op === 'create' && entry.record.deletedAt !== null;
   }
   return entry.type === 'clinic' || entry.type === 'staff' || entry.type === 'template';
 }
