@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { DEMO_STAFF } from '../../demo/demoClinic';
 import { SampleClinic } from '../../demo/SampleClinic';
 import { App } from './App';
 import { TestServer } from './TestServer';
@@ -7,7 +8,7 @@ import { TestServer } from './TestServer';
 export { expect };
 export { OWNER } from '../../demo/SampleClinic';
 
-export const NURSE = { name: 'Noor Haddad', pin: '004217' };
+export const [NURSE] = DEMO_STAFF;
 
 export const test = base.extend<{
   server: TestServer;

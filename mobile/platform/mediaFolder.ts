@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { MediaFolder } from './ports';
 
 /** plugins/withMediaOutOfBackup.js keeps this folder out of iCloud backups. */
-export const MEDIA_ROOT = 'media';
+const MEDIA_ROOT = 'media';
 
 let partialFiles = 0;
 

@@ -61,7 +61,7 @@ function keepAccessCurrent(workspace: Workspace): Stop[] {
 }
 
 function keepSynced(sync: Sync, subscription: SubscriptionService): Stop[] {
-  const { syncNow, stop } = scheduleSync(sync, () =>
+  const { syncNow, stop } = scheduleSync(sync.workspace.records, () =>
     Promise.all([
       sync.everything(),
       cacheEntitlement(sync.workspace, subscription.getEntitlement()),

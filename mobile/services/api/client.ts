@@ -21,9 +21,9 @@ export const http = axios.create({ validateStatus: () => true });
 export const badReply = () =>
   new Problem('bad_reply', 'That answer did not come from the clinic’s server. Check the Wi-Fi.');
 
-function problemFrom({ data, status, headers }: AxiosResponse<unknown>): Problem {
+function problemFrom({ data, status, headers, config }: AxiosResponse<unknown>): Problem {
   const jsonAsBytes =
-    data instanceof Object && 'byteLength' in data && /json/.test(String(headers['content-type']));
+    config.responseType === 'arraybuffer' && /json/.test(String(headers['content-type']));
   const body = errorSchema.safeParse(
     jsonAsBytes ? JSON.parse(new TextDecoder().decode(data as ArrayBuffer)) : data,
   );

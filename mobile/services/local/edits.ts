@@ -6,7 +6,9 @@ import type { Edit } from './chart';
 export function editsFrom(items: (Entry | Patch)[]): Map<string | null, Edit[]> {
   const edits = new Map<string | null, Edit[]>();
   for (const item of items) {
-    const patientId = 'fields' in item ? item.patientId : patientIdOf(item);
+    // A purge marker outlives its patient's chart, so it goes with the clinic's records.
+    const patientId =
+      'fields' in item ? item.patientId : item.type === 'purge' ? null : patientIdOf(item);
     const group = edits.get(patientId) ?? [];
     if (group.length === 0) edits.set(patientId, group);
     if (item.type === 'staff' && 'record' in item) {

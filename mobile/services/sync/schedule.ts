@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@clinic/core';
 
-import type { Sync } from './Sync';
+import type { LocalRecords } from '../local/LocalRecords';
 
 const INTERVAL_MS = 30 * SECOND_MS;
 const FIRST_RETRY_MS = 2 * SECOND_MS;
@@ -11,10 +11,7 @@ const AFTER_CHANGE_MS = 200;
 export type SyncSchedule = { syncNow: () => void; stop: () => void };
 
 /** Runs `round` now, after each change and every 30 s, backing off from 2 s after a failure. */
-export function scheduleSync(
-  { workspace: { records } }: Sync,
-  round: () => Promise<unknown>,
-): SyncSchedule {
+export function scheduleSync(records: LocalRecords, round: () => Promise<unknown>): SyncSchedule {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let changeTimer: typeof timer;
   let failures = 0;
