@@ -3,6 +3,7 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { Page } from '@/components/Screen';
 import { ErrorState, Hero } from '@/components/States';
 import { host, type HostProblem } from '@/platform/host';
+import { sweepTemporaryImages } from '@/platform/images';
 import { reportError } from '@/services/crashReports';
 import { messageOf } from '@/services/errors';
 import { reopenClinic } from '@/stores/signIn';
@@ -36,6 +37,7 @@ export function StartUp({ children }: { children: ReactNode }) {
     );
   }, []);
   useEffect(() => void host.claim(setStage).then(open), [open]);
+  useEffect(() => void sweepTemporaryImages().catch((error) => reportError(error, 'action')), []);
 
   if (stage === 'opening') return null;
   if (stage === 'ready') return children;

@@ -1,1 +1,5 @@
+export * from './advice';
 export * from './areas';
+export * from './chips';
+export * from './frame';
+export * from './level';
