@@ -21,7 +21,10 @@ function chromiumPath(): string {
 }
 
 /** Chromium, installed if there is none, with a camera that plays the given MJPEG file. */
-export const chromiumOptions = (cameraFile: string): LaunchOptions => ({
+export const chromiumOptions = (cameraFile?: string): LaunchOptions => ({
   executablePath: chromiumPath(),
-  args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${cameraFile}`],
+  args: [
+    '--use-fake-device-for-media-stream',
+    ...(cameraFile ? [`--use-file-for-fake-video-capture=${cameraFile}`] : []),
+  ],
 });
