@@ -1,15 +1,17 @@
-import { buildPyramid } from './pyramid';
-import { refine } from './refine';
+import { focusOn } from './focus';
+import { ALIGNMENT_LONG_EDGE, buildPyramid } from './pyramid';
+import { findLayers, polishLayers } from './subject';
 import type { Alignment, GreyImage } from './types';
+import { isConvincing } from './verdict';
 
+/** The shortest edge, after any reduction, that leaves the coarsest level something to fit. */
 const SHORTEST_EDGE = 32;
-const LEAST_AGREEMENT = 0.7;
-const START_SHIFTS = [0, -0.07, 0.07];
 
 function areComparable(reference: GreyImage, candidate: GreyImage): boolean {
   const { width, height } = reference;
+  const reduction = Math.max(1, Math.max(width, height) / ALIGNMENT_LONG_EDGE);
   return (
-    [width, height].every((edge) => Number.isInteger(edge) && edge >= SHORTEST_EDGE) &&
+    [width, height].every((edge) => Number.isInteger(edge) && edge / reduction >= SHORTEST_EDGE) &&
     candidate.width === width &&
     candidate.height === height &&
     [reference, candidate].every(({ data }) => data.length === width * height)
@@ -19,11 +21,8 @@ function areComparable(reference: GreyImage, candidate: GreyImage): boolean {
 /** How the subject of `reference` has moved in `candidate`. Null means "can't tell". */
 export function measureAlignment(reference: GreyImage, candidate: GreyImage): Alignment | null {
   if (!areComparable(reference, candidate)) return null;
-  const { fine, middle, coarse } = buildPyramid(reference, candidate);
-  const rough = START_SHIFTS.flatMap((dx) =>
-    START_SHIFTS.map((dy) => refine(coarse, { scale: 1, rotation: 0, dx, dy }, 0.2, 8)),
-  ).reduce((best, fit) => (fit.agreement > best.agreement ? fit : best));
-  const closer = refine(middle, rough.alignment, 0.2, 6);
-  const { alignment, agreement } = refine(fine, closer.alignment, 0.25, 3);
-  return agreement >= LEAST_AGREEMENT ? alignment : null;
+  const pyramid = buildPyramid(reference, candidate);
+  const focus = focusOn(pyramid.coarse);
+  const layers = polishLayers(pyramid, findLayers(pyramid, focus), focus);
+  return isConvincing(pyramid, layers, focus) ? layers.subject.alignment : null;
 }

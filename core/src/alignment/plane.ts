@@ -1,27 +1,8 @@
-import type { Alignment, GreyImage } from './types';
+import type { Grid } from './grid';
+import type { GreyImage } from './types';
 
-/** Where a grid's pixels lie in the picture: `unit` is the long edge, in those pixels. */
-export type Grid = {
-  width: number;
-  height: number;
-  centreX: number;
-  centreY: number;
-  unit: number;
-};
-export type Plane = Grid & { data: Float32Array };
-
-/** Pixel (x, y) of the reference lies at (a x - b y + tx, b x + a y + ty) in the candidate. */
-export function pixelTransform({ scale, rotation, dx, dy }: Alignment, grid: Grid) {
-  const { centreX, centreY, unit } = grid;
-  const a = scale * Math.cos(rotation);
-  const b = scale * Math.sin(rotation);
-  return {
-    a,
-    b,
-    tx: centreX + dx * unit - a * centreX + b * centreY,
-    ty: centreY + dy * unit - b * centreX - a * centreY,
-  };
-}
+/** Whole numbers, because an interpreter handles them much faster than fractions. */
+export type Plane = Grid & { data: Int32Array };
 
 function shrinkRowsAndTranspose(
   source: ArrayLike<number>,
@@ -30,7 +11,7 @@ function shrinkRowsAndTranspose(
   factor: number,
   shrunkWidth: number,
 ) {
-  const result = new Float32Array(shrunkWidth * height);
+  const result = new Int32Array(shrunkWidth * height);
   for (let x = 0; x < shrunkWidth; x++) {
     const from = x * factor;
     const to = Math.min(width, from + factor);
@@ -41,7 +22,7 @@ function shrinkRowsAndTranspose(
       for (let i = row + first, end = row + last; i <= end; i++) sum += source[i]!;
       const overhang =
         source[row + first]! * (from - first) + source[row + last]! * (last + 1 - to);
-      result[x * height + y] = (sum - overhang) / factor;
+      result[x * height + y] = (sum - overhang) / factor + 0.5;
     }
   }
   return result;
@@ -60,7 +41,7 @@ export function toPlane(image: GreyImage, longEdge: number): Plane {
     centreY: image.height / factor / 2 - 0.5,
     unit: imageEdge / factor,
   };
-  if (factor === 1) return { ...grid, data: new Float32Array(image.data) };
+  if (factor === 1) return { ...grid, data: new Int32Array(image.data) };
   const columns = shrinkRowsAndTranspose(image.data, image.width, image.height, factor, width);
   return { ...grid, data: shrinkRowsAndTranspose(columns, image.height, width, factor, height) };
 }
@@ -69,11 +50,11 @@ export function halve(plane: Plane): Plane {
   const { data: source, width: stride } = plane;
   const width = plane.width >> 1;
   const height = plane.height >> 1;
-  const data = new Float32Array(width * height);
+  const data = new Int32Array(width * height);
   for (let y = 0, out = 0; y < height; y++) {
     for (let x = 0, i = 2 * y * stride; x < width; x++, i += 2) {
       data[out++] =
-        (source[i]! + source[i + 1]! + source[i + stride]! + source[i + stride + 1]!) / 4;
+        (source[i]! + source[i + 1]! + source[i + stride]! + source[i + stride + 1]!) >> 2;
     }
   }
   return {
@@ -86,31 +67,23 @@ export function halve(plane: Plane): Plane {
   };
 }
 
-function blurRowsAndTranspose(source: Float32Array, width: number, height: number, radius: number) {
-  const result = new Float32Array(source.length);
-  const span = 2 * radius + 1;
-  for (let y = 0; y < height; y++) {
-    const first = y * width;
-    const last = first + width - 1;
-    let sum = source[first]! * (radius + 1);
-    for (let i = 0; i < radius; i++) sum += source[Math.min(last, first + i)]!;
-    for (
-      let ahead = first + radius, behind = ahead - span, out = y, end = last + radius;
-      ahead <= end;
-      ahead++, behind++, out += height
-    ) {
-      sum += source[ahead > last ? last : ahead]! - source[behind < first ? first : behind]!;
-      result[out] = sum / span;
+/** A 1-2-1 blur in both directions. The result can keep up to 4 more bits than the source. */
+export function soften(source: Int32Array, width: number, extraBits = 0): Int32Array {
+  const dropped = 4 - extraBits;
+  const result = new Int32Array(source.length);
+  for (let first = 0; first < source.length; first += width) {
+    const end = first + width;
+    const up = first === 0 ? 0 : width;
+    const down = end === source.length ? 0 : width;
+    let here = source[first - up]! + 2 * source[first]! + source[first + down]!;
+    let left = here;
+    for (let i = first + 1; i < end; i++) {
+      const right = source[i - up]! + 2 * source[i]! + source[i + down]!;
+      result[i - 1] = (left + 2 * here + right) >> dropped;
+      left = here;
+      here = right;
     }
+    result[end - 1] = (left + 3 * here) >> dropped;
   }
   return result;
-}
-
-export function boxBlur(data: Float32Array, { width, height }: Grid, radius: number): Float32Array {
-  return blurRowsAndTranspose(
-    blurRowsAndTranspose(data, width, height, radius),
-    height,
-    width,
-    radius,
-  );
 }
