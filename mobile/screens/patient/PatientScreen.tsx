@@ -1,15 +1,22 @@
-import type { Visit } from '@clinic/core';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { openTakedowns, type Consent, type OpenTakedown, type Visit } from '@clinic/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Column, Header, Screen } from '@/components/Screen';
 import { Hero } from '@/components/States';
 import { TabStrip } from '@/components/TabStrip';
+import { useNow } from '@/hooks/session';
 import { fullName } from '@/services/patients/patientDetails';
 import { sizes } from '@/theme/tokens';
 
+import { ConsentHistory } from '../consent/ConsentHistory';
+import { consentLines, exportLines, type ConsentLine } from '../consent/consentLines';
+import { ConsentNotices } from '../consent/ConsentNotices';
+import { LoggedExport, NoExports } from '../consent/exportLog';
+import { TakedownCard, TakedownDialog, TakedownHeading } from '../consent/takedownList';
+import { WithdrawDialog } from '../consent/WithdrawDialog';
 import { PATIENT_TABS, type StaffScreenProps } from '../routes';
 import { WithChart, type OpenChart } from '../shared/WithChart';
 import { PatientSummary } from './PatientSummary';
@@ -17,9 +24,11 @@ import { PhotoLine } from './PhotoLine';
 import { VisitHeading, VisitNoteDialog } from './VisitHeading';
 import { visitLines, type VisitLine } from './visitLines';
 
-type Line = VisitLine | { kind: 'summary' | 'tabs' | 'tabContent'; key: string };
+type FixedKind = 'summary' | 'tabs' | 'noPhotos';
+type Line = VisitLine | ConsentLine | { kind: FixedKind; key: string };
 
-const fixedLine = (kind: 'summary' | 'tabs' | 'tabContent'): Line => ({ kind, key: kind });
+const fixedLine = (kind: FixedKind): Line => ({ kind, key: kind });
+const TABS_INDEX = 1;
 
 /** Past this, the name under the avatar has scrolled away and the header takes it over. */
 const NAME_BOTTOM = 140;
@@ -30,23 +39,50 @@ function PatientPage({
   route,
 }: StaffScreenProps<'Patient'> & { chart: OpenChart }) {
   const { patientId, tab = 'Photos' } = route.params;
-  const { visits, photos } = chart;
+  const { visits, photos, exportLogs } = chart;
   const perLine = useWindowDimensions().width >= sizes.column ? 4 : 3;
   const [scrolledPastName, setScrolledPastName] = useState(false);
   const [notedVisit, setNotedVisit] = useState<Visit | null>(null);
+  const [withdrawing, setWithdrawing] = useState<Consent | null>(null);
+  const [tickingOff, setTickingOff] = useState<OpenTakedown | null>(null);
+  const list = useRef<FlashListRef<Line>>(null);
 
+  const now = useNow();
+  const takedowns = useMemo(() => openTakedowns(chart, now), [chart, now]);
+  const photoLines = useMemo(
+    () => (visits.length ? visitLines({ visits, photos }, perLine) : [fixedLine('noPhotos')]),
+    [visits, photos, perLine],
+  );
   const lines = useMemo(() => {
-    const content =
-      tab === 'Photos' && visits.length
-        ? visitLines({ visits, photos }, perLine)
-        : [fixedLine('tabContent')];
-    return [fixedLine('summary'), fixedLine('tabs'), ...content];
-  }, [tab, visits, photos, perLine]);
+    const content = {
+      Photos: photoLines,
+      Consent: consentLines(takedowns),
+      Exports: exportLines(exportLogs, takedowns),
+    };
+    return [fixedLine('summary'), fixedLine('tabs'), ...content[tab]];
+  }, [tab, photoLines, exportLogs, takedowns]);
+
+  function showTakedowns() {
+    navigation.setParams({ tab: 'Consent' });
+    // A frame later, the tab's lines are there to scroll to.
+    requestAnimationFrame(
+      () => void list.current?.scrollToIndex({ index: TABS_INDEX, animated: true }),
+    );
+  }
 
   function drawLine(line: Line) {
     switch (line.kind) {
       case 'summary':
-        return <PatientSummary chart={chart} />;
+        return (
+          <>
+            <ConsentNotices
+              chart={chart}
+              onShowTakedowns={showTakedowns}
+              takedownCount={takedowns.length}
+            />
+            <PatientSummary chart={chart} />
+          </>
+        );
       case 'tabs':
         return (
           <TabStrip
@@ -59,7 +95,17 @@ function PatientPage({
         return <VisitHeading onEditNote={setNotedVisit} visit={line.visit} />;
       case 'photos':
         return <PhotoLine perLine={perLine} photos={line.photos} />;
-      case 'tabContent':
+      case 'takedownHeading':
+        return <TakedownHeading />;
+      case 'takedown':
+        return <TakedownCard chart={chart} onTickOff={setTickingOff} takedown={line.takedown} />;
+      case 'history':
+        return <ConsentHistory chart={chart} onWithdraw={setWithdrawing} />;
+      case 'export':
+        return <LoggedExport chart={chart} exportLog={line.exportLog} open={line.open} />;
+      case 'noExports':
+        return <NoExports />;
+      case 'noPhotos':
         return (
           <Hero
             icon="camera-outline"
@@ -92,6 +138,7 @@ function PatientPage({
       />
       <Column className="flex-1">
         <FlashList
+          contentContainerStyle={{ paddingBottom: 24 }}
           data={lines}
           getItemType={({ kind }) => kind}
           keyExtractor={({ key }) => key}
@@ -99,11 +146,14 @@ function PatientPage({
           onScroll={({ nativeEvent }) =>
             setScrolledPastName(nativeEvent.contentOffset.y > NAME_BOTTOM)
           }
+          ref={list}
           renderItem={({ item }) => drawLine(item)}
-          stickyHeaderIndices={[1]}
+          stickyHeaderIndices={[TABS_INDEX]}
         />
       </Column>
       {notedVisit && <VisitNoteDialog onClose={() => setNotedVisit(null)} visit={notedVisit} />}
+      {withdrawing && <WithdrawDialog consent={withdrawing} onClose={() => setWithdrawing(null)} />}
+      {tickingOff && <TakedownDialog onClose={() => setTickingOff(null)} takedown={tickingOff} />}
     </Screen>
   );
 }
