@@ -39,7 +39,15 @@ const shareLibraries = [
   { name: 'expo-print', message: ONE_GATE },
   { name: 'react-native', importNames: ['Share'], message: ONE_GATE },
 ];
-const shareSeam = [{ regex: '(^|/)shareSheet(\\.web)?$', message: ONE_GATE }];
+const shareSeam = [
+  { regex: '(^|/)shareSheet(\\.|$)|(^|/)expo-(sharing|print)/', message: ONE_GATE },
+];
+// `no-restricted-imports` sees neither `import()` nor `require()`.
+const lateShareImports = {
+  selector:
+    ':matches(ImportExpression, CallExpression[callee.name="require"]) > Literal[value=/shareSheet|expo-sharing|expo-print/]',
+  message: ONE_GATE,
+};
 
 module.exports = defineConfig([
   globalIgnores([
@@ -83,7 +91,10 @@ module.exports = defineConfig([
   {
     files: ['mobile/**/*.{ts,tsx}'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { paths: shareLibraries, patterns: shareSeam }] },
+    rules: {
+      'no-restricted-imports': ['error', { paths: shareLibraries, patterns: shareSeam }],
+      'no-restricted-syntax': ['error', lateShareImports],
+    },
   },
   {
     files: ['mobile/services/export/exportPhotos.ts'],

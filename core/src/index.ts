@@ -4,6 +4,7 @@ export * from './consent';
 export * from './countries';
 export * from './dates';
 export * from './entitlement';
+export * from './export';
 export * from './limits';
 export * from './photos';
 export * from './records/catalogue';

@@ -8,6 +8,7 @@ import { useEffect, useState } from 'react';
 import { useBackButton } from '@/components/useBackButton';
 import { useIsOwner } from '@/hooks/clinic';
 import { useSignInRefused } from '@/hooks/sync';
+import { ExportScreen } from '@/screens/export/ExportScreen';
 import { PatientScreen } from '@/screens/patient/PatientScreen';
 import { PatientFormScreen } from '@/screens/patientForm/PatientFormScreen';
 import type { StaffRoutes } from '@/screens/routes';
@@ -54,6 +55,7 @@ export function StaffNavigator() {
         <StaffStack.Screen component={TabsNavigator} name="Tabs" />
         <StaffStack.Screen component={PatientScreen} name="Patient" />
         <StaffStack.Screen component={SetAsideScreen} name="SetAside" />
+        <StaffStack.Screen component={ExportScreen} name="Export" />
         {photoRoutes}
         {consentRoutes}
         <StaffStack.Group screenOptions={AS_MODAL}>

@@ -6,6 +6,7 @@ import { host, type HostProblem } from '@/platform/host';
 import { sweepTemporaryImages } from '@/platform/images';
 import { reportError } from '@/services/crashReports';
 import { messageOf } from '@/services/errors';
+import { keepExportFilesSwept } from '@/services/export/sweep';
 import { reopenClinic } from '@/stores/signIn';
 
 const HOST_PROBLEMS = {
@@ -37,6 +38,7 @@ export function StartUp({ children }: { children: ReactNode }) {
     );
   }, []);
   useEffect(() => void host.claim(setStage).then(open), [open]);
+  useEffect(() => keepExportFilesSwept(), []);
   useEffect(() => void sweepTemporaryImages().catch((error) => reportError(error, 'action')), []);
 
   if (stage === 'opening') return null;

@@ -10,6 +10,8 @@ export type Action<Input> = {
   succeeded: boolean;
   /** Why the last run failed, in words for staff. */
   error: string | null;
+  /** What it threw, for a screen that can offer more than words. */
+  failure: unknown;
   reset: () => void;
 };
 
@@ -38,6 +40,7 @@ export function useAction<Input = void, Result = unknown>(
     busy: isPending,
     succeeded: isSuccess,
     error: error && messageOf(error),
+    failure: error,
     reset,
   };
 }

@@ -9,6 +9,7 @@ export type ProblemCode =
   | 'storage_failed'
   | 'newer_format'
   | 'locked'
+  | 'abandoned'
   | 'refused';
 
 /** A failure that the app expects, with a message written for staff. */

@@ -1,0 +1,3 @@
+export * from './exportNames';
+export * from './jpeg';
+export * from './judgeExport';
