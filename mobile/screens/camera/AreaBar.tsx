@@ -1,0 +1,75 @@
+import { clsx } from 'clsx';
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+
+import type { AreaChoice } from './useAreaChoice';
+
+/** Leaves the chip before the current one partly in view. */
+const LEAD_IN = 56;
+
+type AreaBarProps = { choice: AreaChoice; wrapped: boolean; locked: boolean };
+
+/** One scrolling line of chips, with "+ Custom" always in reach. Beside the frame, they wrap. */
+export function AreaBar({ choice, wrapped, locked }: AreaBarProps) {
+  const { chips, current, naming, choose, setNaming } = choice;
+  const scroller = useRef<ScrollView>(null);
+  const group = useRef<View>(null);
+  const currentChip = useRef<View>(null);
+  useEffect(() => {
+    if (!group.current) return;
+    currentChip.current?.measureLayout(group.current, (x, y) =>
+      scroller.current?.scrollTo(
+        wrapped ? { y: Math.max(0, y - LEAD_IN) } : { x: Math.max(0, x - LEAD_IN) },
+      ),
+    );
+  }, [current.key, wrapped]);
+
+  return (
+    <View className={clsx('gap-2 py-1', wrapped ? 'shrink' : 'flex-row items-center')}>
+      <ScrollView
+        horizontal={!wrapped}
+        key={String(wrapped)}
+        keyboardShouldPersistTaps="handled"
+        ref={scroller}
+        scrollEnabled={!locked}
+        showsHorizontalScrollIndicator={false}
+      >
+        <View
+          aria-label="Area"
+          className={clsx('flex-row gap-2', wrapped ? 'flex-wrap px-3' : 'pl-3')}
+          ref={group}
+          role="radiogroup"
+        >
+          {chips.map((chip) => (
+            <View
+              collapsable={false}
+              key={chip.key}
+              ref={chip === current ? currentChip : null}
+              className="shrink"
+            >
+              <Chip
+                current={chip === current && !naming}
+                disabled={locked && chip !== current}
+                done={chip.taken}
+                label={chip.area}
+                night
+                onPress={() => choose(chip.area)}
+              />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+      <Button
+        className={wrapped ? 'ml-3 self-start' : 'mr-3'}
+        disabled={locked}
+        label="+ Custom"
+        look={naming ? 'filled' : 'night'}
+        onPress={() => setNaming(naming ?? { typed: '' })}
+        small
+      />
+    </View>
+  );
+}

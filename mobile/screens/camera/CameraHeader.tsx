@@ -1,0 +1,41 @@
+import { consentStanding, formatDate } from '@clinic/core';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { useNow } from '@/hooks/session';
+import { fullName } from '@/services/patients/patientDetails';
+
+import { useStaffNavigation } from '../routes';
+import { ConsentBadge } from '../shared/ConsentBadge';
+import type { OpenChart } from '../shared/WithChart';
+
+type CameraHeaderProps = { chart: OpenChart; canFinish: boolean; onDone: () => void };
+
+/** Who is being photographed. It never leaves the screen. */
+export function CameraHeader({ chart, canFinish, onDone }: CameraHeaderProps) {
+  const navigation = useStaffNavigation();
+  return (
+    <View className="flex-row items-center gap-2.5 px-3 py-2">
+      <IconButton
+        icon="chevron-back"
+        label="Back"
+        look="night"
+        onPress={() => navigation.goBack()}
+      />
+      <View className="flex-1">
+        <Text className="text-left" role="heading" tone="white" variant="headline">
+          {fullName(chart.patient)}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
+          <Text
+            tone="pale"
+            variant="caption"
+          >{`Born ${formatDate(chart.patient.dateOfBirth)}`}</Text>
+          <ConsentBadge now={useNow()} standing={consentStanding(chart)} />
+        </View>
+      </View>
+      <Button disabled={!canFinish} label="Done" look="done" onPress={onDone} small />
+    </View>
+  );
+}
