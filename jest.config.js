@@ -26,6 +26,8 @@ const onPhone = (platform) => ({
   moduleNameMapper: {
     '\\.css$': '<rootDir>/testing/phone/stylesheet.ts',
     '^@/(.*)$': '<rootDir>/$1',
+    // Its source, as Metro takes it. In its CommonJS build, worklets capture all of react-native.
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/phone/setup.ts'],
 });

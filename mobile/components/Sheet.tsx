@@ -24,6 +24,7 @@ export function Sheet({ label, onClose, children }: SheetProps) {
           backgroundComponent={null}
           enableContentPanningGesture={false}
           handleComponent={null}
+          overDragResistanceFactor={0}
           topInset={top}
         >
           <BottomSheetView>

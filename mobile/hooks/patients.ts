@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react';
 import { EMPTY_CHART } from '@/services/local/chart';
 import { resumableWork } from '@/services/unfinished';
 
+import { useTemplates } from './clinic';
 import { useNow, useSnapshot, useWorkspace } from './session';
 
 const chartKey = (patientId: string) => ['chart', patientId];
@@ -31,6 +32,10 @@ export function useChart(patientId: string) {
 export function useResumableWork() {
   const unfinished = useSnapshot(({ state }) => state.unfinished);
   const index = useSnapshot((snapshot) => snapshot.index);
+  const templates = useTemplates();
   const now = useNow();
-  return useMemo(() => resumableWork(unfinished, index, now), [unfinished, index, now]);
+  return useMemo(
+    () => resumableWork(unfinished, index, templates, now),
+    [unfinished, index, templates, now],
+  );
 }

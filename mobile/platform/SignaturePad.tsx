@@ -50,6 +50,7 @@ export function SignaturePad({ ref, size, onStroke, onRead }: SignaturePadProps)
       onEnd={reportActivity}
       onGetData={(json) => (strokes.current = JSON.parse(json) as Ink['strokes'])}
       onOK={(image) => onRead({ strokes: strokes.current, image })}
+      ref={page}
       showsVerticalScrollIndicator={false}
       style={{ flex: 0, ...size }}
       webStyle={BARE_PAGE}

@@ -12,3 +12,6 @@ export async function printDocument(html: string): Promise<void> {
     if ((error as { code?: string }).code !== 'ERR_PRINT_INCOMPLETE') throw error;
   }
 }
+
+/** A phone's print sheet belongs to the system, and only the person can close it. */
+export const closePrintView = (): void => undefined;

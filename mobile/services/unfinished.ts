@@ -1,4 +1,4 @@
-import { localDate } from '@clinic/core';
+import { localDate, type ConsentTemplate } from '@clinic/core';
 
 import type { DeviceState, Unfinished } from './local/deviceState';
 import type { Snapshot } from './local/LocalRecords';
@@ -56,6 +56,17 @@ export function keepTemplateDraft(
   records.updateState(() => ({ templateDraft })).catch(() => undefined);
 }
 
+const formIsRetired = (work: Unfinished, templates: ConsentTemplate[]) =>
+  work.kind === 'consent' && !templates.some(({ id, active }) => active && id === work.templateId);
+
 /** What the Patients tab offers to resume, newest first. */
-export const resumableWork = (unfinished: Unfinished[], index: Snapshot['index'], now: Date) =>
-  unfinished.filter((work) => isOpen(work, now) && !index.row(work.patientId)?.deletedAt);
+export const resumableWork = (
+  unfinished: Unfinished[],
+  index: Snapshot['index'],
+  templates: ConsentTemplate[],
+  now: Date,
+) =>
+  unfinished.filter(
+    (work) =>
+      isOpen(work, now) && !index.row(work.patientId)?.deletedAt && !formIsRetired(work, templates),
+  );

@@ -5,7 +5,7 @@ import {
   type HistoryEntry,
   type Patient,
 } from '@clinic/core';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -18,7 +18,7 @@ import { useStaffName } from '@/hooks/clinic';
 import { useMediaUri } from '@/hooks/media';
 import { useNow } from '@/hooks/session';
 import { useAction } from '@/hooks/useAction';
-import { printDocument } from '@/platform/printDocument';
+import { closePrintView, printDocument } from '@/platform/printDocument';
 import { consentFacts } from '@/services/consent/consentFacts';
 import { patientCopy } from '@/services/consent/patientCopy';
 import { requireActor } from '@/stores/signIn';
@@ -67,6 +67,7 @@ function SignedRecord({ entry, patient }: { entry: HistoryEntry; patient: Patien
     requireActor(); // Fetching the signature takes time, and no sheet may open over the lock.
     await printDocument(html);
   });
+  useEffect(() => closePrintView, []);
 
   return (
     <>

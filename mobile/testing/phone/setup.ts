@@ -20,6 +20,8 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 
 jest.mock('expo-file-system', () => jest.requireActual('./fileSystem'));
 
+jest.mock('react-native-webview', () => jest.requireActual('./signaturePage'));
+
 jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(async () => undefined),
   enableAppSwitcherProtectionAsync: jest.fn(async () => undefined),
