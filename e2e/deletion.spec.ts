@@ -48,7 +48,6 @@ test(
     await clinic.addVisit(patient, 3, [{ area: 'Lips' }]);
     await clinic.addConsent(patient, ['marketing']);
     const TRACE = /lindqvist|\.jpg|\.png/i;
-    const storeOf = async (device) => Object.values(await device.storedText()).join();
     const serverFiles = () =>
       globSync('**', { cwd: server.dataDir, absolute: true, dot: true }).filter((file) =>
         TRACE.test(file + readFileSync(file, 'latin1')),
@@ -57,7 +56,7 @@ test(
     for (const device of [app, secondApp]) {
       await device.join();
       await device.openPatient();
-      await expect.poll(() => storeOf(device)).toContain('thumb.jpg');
+      await expect.poll(() => device.allStoredText()).toContain('thumb.jpg');
     }
     await secondApp.setOffline(true);
     await secondApp.tap('Edit');
@@ -82,7 +81,7 @@ test(
     await secondApp.unlock();
     await expect(secondApp.text('Up to date')).toBeVisible();
     for (const device of [app, secondApp])
-      await expect.poll(() => storeOf(device)).not.toMatch(TRACE);
+      await expect.poll(() => device.allStoredText()).not.toMatch(TRACE);
     expect(serverFiles()).toEqual([]);
   },
 );

@@ -122,9 +122,7 @@ test(
     await app.tap('Add patient');
     await app.fill({ 'First name': 'Ines', Day: '7' });
     await app.leaveAndReturn();
-    await expect
-      .poll(async () => Object.values(await app.storedText()).join())
-      .toContain('"day":"7"');
+    await expect.poll(() => app.allStoredText()).toContain('"day":"7"');
     await page.reload();
     await app.unlock(NURSE);
     await app.tap('Resume: Unsaved details, Ines');

@@ -1,8 +1,117 @@
 import { DAY_MS } from '@clinic/core';
 
+import { areaChip, ghost, openCamera, takeVisit } from './support/camera';
+import { withdrawConsent } from './support/consent';
+import { Exports } from './support/exports';
 import { NURSE, expect, test } from './support/test';
 
 const tag = '@sync';
+
+async function consentedPatient(clinic) {
+  const patient = await clinic.addPatient();
+  await clinic.addVisit(patient, 3, [{ area: 'Lips' }]);
+  await clinic.addConsent(patient, ['marketing']);
+}
+
+async function expectExportWithdrawn(device) {
+  const exports = new Exports(device);
+  await device.openPatient();
+  await exports.selectAllFor('Marketing');
+  await exports.expectAllBlocked('Consent withdrawn', 1);
+}
+
+test(
+  'check 11: three photos taken in airplane mode upload once each',
+  { tag },
+  async ({ app, clinic }) => {
+    await clinic.addPatient();
+    await app.join();
+    await app.setOffline(true);
+    await app.openPatient();
+    await takeVisit(app, 'Face front', 'Lips', 'Neck');
+    await expect(app.button(/ photo, .*Pending$/)).toHaveCount(3);
+    expect(await clinic.stored('photo')).toEqual([]);
+
+    // The first push and the first upload arrive, but their replies are lost.
+    for (const url of ['**/sync/push', '**/media/*.jpg']) {
+      await app.page.route(url, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    }
+    await app.setOffline(false);
+    const uploaded = { uploadState: 'uploaded' };
+    await expect
+      .poll(() => clinic.stored('photo'), { timeout: 90_000 })
+      .toMatchObject([uploaded, uploaded, uploaded]);
+    await expect(app.button(/ photo, \d+ \w+ \d+$/)).toHaveCount(3);
+    for (const { mediaKey, thumbKey } of await clinic.stored('photo')) {
+      for (const key of [mediaKey, thumbKey])
+        expect((await clinic.storedMedia(key)).length).toBeGreaterThan(1000);
+    }
+  },
+);
+
+test(
+  'a ghost taken on one device appears on the other',
+  { tag },
+  async ({ app, secondApp, clinic }) => {
+    await clinic.addPatient();
+    await app.join();
+    await secondApp.join();
+    await app.openPatient();
+    await takeVisit(app, 'Lips');
+    await expect.poll(() => clinic.stored('photo')).toMatchObject([{ uploadState: 'uploaded' }]);
+
+    await secondApp.reconnect();
+    await secondApp.openPatient();
+    await openCamera(secondApp);
+    await areaChip(secondApp, 'Lips').click();
+    await expect(ghost(secondApp)).toBeVisible();
+  },
+);
+
+test(
+  'a withdrawal on one device blocks the other, even while it is locked',
+  { tag },
+  async ({ app, secondApp, clinic }) => {
+    await consentedPatient(clinic);
+    await secondApp.page.clock.install();
+    await secondApp.join();
+    await secondApp.lock();
+    await app.join();
+    await app.openPatient();
+    await withdrawConsent(app);
+    await expect.poll(() => clinic.stored('withdrawal')).toHaveLength(1);
+
+    await secondApp.page.clock.fastForward(30_000);
+    await expect.poll(() => secondApp.allStoredText()).toContain('withdrawnAt');
+    await secondApp.setOffline(true);
+    await secondApp.unlock();
+    await expectExportWithdrawn(secondApp);
+  },
+);
+
+test(
+  'a withdrawal made after a backup still blocks after the restore',
+  { tag },
+  async ({ app, secondApp, clinic, server }) => {
+    await consentedPatient(clinic);
+    await app.join();
+    await server.backUp();
+    await app.openPatient();
+    await withdrawConsent(app);
+    await app.tap('Back');
+    await expect(app.text('Up to date')).toBeVisible();
+
+    await server.restoreBackup();
+    await clinic.signInAgain();
+    expect(await clinic.stored('withdrawal')).toEqual([]);
+    await app.reconnect();
+    await app.signIn();
+    await expect.poll(() => clinic.stored('withdrawal')).toHaveLength(1);
+
+    await secondApp.join();
+    for (const device of [app, secondApp]) await expectExportWithdrawn(device);
+  },
+);
 
 test(
   'edits to different fields on two devices merge',

@@ -133,6 +133,10 @@ export class App {
     }
   }
 
+  async allStoredText() {
+    return Object.values(await this.storedText()).join();
+  }
+
   /** Each IndexedDB database's keys and text values, by its name. */
   storedText(): Promise<Record<string, string>> {
     return this.page.evaluate(async () => {

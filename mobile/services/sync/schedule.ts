@@ -19,10 +19,10 @@ export function scheduleSync(records: LocalRecords, round: () => Promise<unknown
 
   function runIn(delay: number) {
     clearTimeout(timer);
-    if (!stopped) timer = setTimeout(syncNow, delay);
+    if (!stopped) timer = setTimeout(runRound, delay);
   }
 
-  function syncNow() {
+  function runRound() {
     if (stopped) return;
     // Set before the round, so that records keep their beat while a long upload runs.
     runIn(INTERVAL_MS);
@@ -38,12 +38,15 @@ export function scheduleSync(records: LocalRecords, round: () => Promise<unknown
     queued = records.snapshot.queue.items.length;
     if (queued <= before) return;
     clearTimeout(changeTimer);
-    changeTimer = setTimeout(syncNow, AFTER_CHANGE_MS);
+    changeTimer = setTimeout(runRound, AFTER_CHANGE_MS);
   });
 
-  syncNow();
+  runRound();
   return {
-    syncNow,
+    syncNow() {
+      failures = 0; // Something has changed outside, so earlier failures say little.
+      runRound();
+    },
     stop() {
       stopped = true;
       clearTimeout(timer);
