@@ -39,12 +39,13 @@ export const useShotAlignment = (shot: Shot | null) =>
   }).data;
 
 /** Undefined until it is measured, which waits for both thumbnails to be on this device. */
-export function usePairAlignment(earlier: Photo, later: Photo) {
+export function usePairAlignment(earlier: Photo | undefined, later: Photo | undefined) {
   const workspace = useWorkspace();
-  const thumbnails = [useMediaUri(earlier.thumbKey).data, useMediaUri(later.thumbKey).data];
+  const thumbnails = [useMediaUri(earlier?.thumbKey).data, useMediaUri(later?.thumbKey).data];
+  const ready = earlier && later && thumbnails.every(Boolean);
   const { data, isError } = useQuery({
-    queryKey: ['pairAlignment', earlier.id, later.id],
-    queryFn: thumbnails.every(Boolean) ? () => alignPhotos(workspace, earlier, later) : skipToken,
+    queryKey: ['pairAlignment', earlier?.id, later?.id],
+    queryFn: ready ? () => alignPhotos(workspace, earlier, later) : skipToken,
   });
   return isError ? null : data;
 }

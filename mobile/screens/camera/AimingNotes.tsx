@@ -1,4 +1,5 @@
 import { formatDate, orientationOf, sideOf, type Orientation } from '@clinic/core';
+import capitalize from 'lodash/capitalize';
 import { View } from 'react-native';
 
 import { Caption, type CaptionProps } from '@/components/Caption';
@@ -44,10 +45,12 @@ export function AimingNotes({ area, ghost, frame }: AimingNotesProps) {
   const note = ghostNote(ghost, frame);
   const side = sideOf(area);
   return (
-    <View className="absolute inset-0 justify-between px-2 pb-1 pt-2.5" pointerEvents="box-none">
+    <View className="absolute inset-0 justify-between px-2 pt-1" pointerEvents="box-none">
       <View aria-live="polite" className="items-center gap-1.5" pointerEvents="none">
         {note && <Caption {...note} />}
-        {side ? <Caption icon="person-outline" text={`The patient’s ${side}, not yours`} /> : null}
+        {side ? (
+          <Caption icon="person-outline" text={`“${capitalize(side)}” is the patient’s ${side}`} />
+        ) : null}
       </View>
       <View className="min-h-target items-center justify-center" pointerEvents="box-none">
         <GhostDate ghost={ghost} />

@@ -1,14 +1,26 @@
 import { clsx } from 'clsx';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
+import { colors } from '@/theme/tokens';
 
 import type { AreaChoice } from './useAreaChoice';
 
 /** Leaves the chip before the current one partly in view. */
 const LEAD_IN = 56;
+
+const FadingEdge = () => (
+  <LinearGradient
+    colors={[colors.transparent, colors.black]}
+    end={{ x: 0.85, y: 0 }}
+    pointerEvents="none"
+    start={{ x: 0, y: 0 }}
+    style={{ width: 28, marginLeft: -28, alignSelf: 'stretch' }}
+  />
+);
 
 type AreaBarProps = { choice: AreaChoice; wrapped: boolean; locked: boolean };
 
@@ -28,7 +40,7 @@ export function AreaBar({ choice, wrapped, locked }: AreaBarProps) {
   }, [current.key, wrapped]);
 
   return (
-    <View className={clsx('gap-2 py-1', wrapped ? 'shrink' : 'flex-row items-center')}>
+    <View className={clsx('py-1', wrapped ? 'shrink gap-2' : 'flex-row items-center')}>
       <ScrollView
         horizontal={!wrapped}
         key={String(wrapped)}
@@ -39,7 +51,7 @@ export function AreaBar({ choice, wrapped, locked }: AreaBarProps) {
       >
         <View
           aria-label="Area"
-          className={clsx('flex-row gap-2', wrapped ? 'flex-wrap px-3' : 'pl-3')}
+          className={clsx('flex-row gap-2', wrapped ? 'flex-wrap px-3' : 'pl-3 pr-6')}
           ref={group}
           role="radiogroup"
         >
@@ -62,6 +74,7 @@ export function AreaBar({ choice, wrapped, locked }: AreaBarProps) {
           ))}
         </View>
       </ScrollView>
+      {!wrapped && <FadingEdge />}
       <Button
         className={wrapped ? 'ml-3 self-start' : 'mr-3'}
         disabled={locked}

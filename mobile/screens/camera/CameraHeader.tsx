@@ -16,26 +16,25 @@ type CameraHeaderProps = { chart: OpenChart; canFinish: boolean; onDone: () => v
 export function CameraHeader({ chart, canFinish, onDone }: CameraHeaderProps) {
   const navigation = useStaffNavigation();
   return (
-    <View className="flex-row items-center gap-2.5 px-3 py-2">
-      <IconButton
-        icon="chevron-back"
-        label="Back"
-        look="night"
-        onPress={() => navigation.goBack()}
-      />
-      <View className="flex-1">
-        <Text className="text-left" role="heading" tone="white" variant="headline">
+    <View className="px-3 pb-1.5 pt-1.5">
+      <View className="flex-row items-center gap-2">
+        <View className="w-16 items-start">
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            look="night"
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+        <Text className="flex-1 text-center" role="heading" tone="white" variant="headline">
           {fullName(chart.patient)}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-          <Text
-            tone="pale"
-            variant="caption"
-          >{`Born ${formatDate(chart.patient.dateOfBirth)}`}</Text>
-          <ConsentBadge now={useNow()} standing={consentStanding(chart)} />
-        </View>
+        <Button disabled={!canFinish} label="Done" look="done" onPress={onDone} small />
       </View>
-      <Button disabled={!canFinish} label="Done" look="done" onPress={onDone} small />
+      <View className="flex-row flex-wrap items-center justify-center gap-x-2 gap-y-0.5">
+        <Text tone="pale" variant="caption">{`Born ${formatDate(chart.patient.dateOfBirth)}`}</Text>
+        <ConsentBadge now={useNow()} standing={consentStanding(chart)} />
+      </View>
     </View>
   );
 }

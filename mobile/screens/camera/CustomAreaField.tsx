@@ -13,7 +13,7 @@ export function CustomAreaField({ choice }: { choice: AreaChoice }) {
   const add = () => void choice.settle();
   useBackButton(close);
   return (
-    <View className="absolute inset-x-0 top-0 gap-2 bg-black/75 px-3 py-2">
+    <View className="absolute inset-x-0 top-0 gap-2 bg-black px-3 py-2">
       <View className="flex-row items-center gap-2">
         <IconButton icon="close" label="Cancel" look="night" onPress={close} />
         <PrivateInput

@@ -51,7 +51,6 @@ function Blinker({ ghostUri }: { ghostUri: string }) {
 
 /** Covers the live picture, which keeps running so that the next shot needs no wait. */
 export function Review({ shot, onRotate }: { shot: Shot; onRotate: () => void }) {
-  const verdict = verdictOn(shot, useShotAlignment(shot));
   const ghost = usePhotoFile(shot.ghost);
   return (
     <View className="absolute inset-0 bg-black">
@@ -73,9 +72,16 @@ export function Review({ shot, onRotate }: { shot: Shot; onRotate: () => void })
           />
         </>
       )}
-      <View aria-live="polite" className="items-center px-2 pt-2.5" pointerEvents="none">
-        {verdict && <Caption {...verdict} />}
-      </View>
+    </View>
+  );
+}
+
+/** What the alignment check found. It speaks only of the framing, and is silent if it can't tell. */
+export function Verdict({ shot }: { shot: Shot }) {
+  const verdict = verdictOn(shot, useShotAlignment(shot));
+  return (
+    <View aria-live="polite" className="absolute inset-x-2 top-1 items-center" pointerEvents="none">
+      {verdict && <Caption {...verdict} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Caption } from '@/components/Caption';
@@ -6,17 +6,16 @@ import { Icon } from '@/components/Icon';
 
 const SHOWN_MS = 700;
 
-/** Shows for a moment after it mounts, and takes no touches. */
-export function SavedTick({ area }: { area: string }) {
-  const [shown, setShown] = useState(true);
+/** Lasts a moment, and takes no touches. */
+export function SavedTick({ area, onEnd }: { area: string; onEnd: () => void }) {
   const text = `${area} saved`;
+  const end = useEffectEvent(onEnd);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(text);
-    const timer = setTimeout(() => setShown(false), SHOWN_MS);
+    const timer = setTimeout(() => end(), SHOWN_MS);
     return () => clearTimeout(timer);
   }, [text]);
 
-  if (!shown) return null;
   return (
     <View className="absolute inset-0 items-center justify-center gap-2 px-2" pointerEvents="none">
       <View className="size-22 items-center justify-center rounded-full bg-mint">

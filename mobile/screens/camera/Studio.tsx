@@ -22,7 +22,7 @@ import { CustomAreaField } from './CustomAreaField';
 import { GhostLayer } from './GhostLayer';
 import { Level, ThirdsGrid } from './Guides';
 import { LeaveGuard } from './LeaveGuard';
-import { Review } from './Review';
+import { Review, Verdict } from './Review';
 import { SavedTick } from './SavedTick';
 import { ShutterBar } from './ShutterBar';
 import { ToolBar, type Toggle } from './ToolBar';
@@ -43,6 +43,7 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
   const screen = useWindowDimensions();
   const frame = orientationOf(screen);
   const beside = frame === 'landscape';
+  const roomy = beside && screen.height >= sizes.column;
 
   const lens = useRef<Lens>(null);
   const [preview, setPreview] = useState<'starting' | 'live' | 'failed'>('starting');
@@ -56,11 +57,11 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
   const ghost = useGhost(choice);
   const flash = useFlash(choice.current.key);
   const [gridOn, setGridOn] = useState(true);
-  const [saved, setSaved] = useState<{ id: string; area: string } | null>(null);
+  const [saved, setSaved] = useState<string | null>(null);
   const shooting = useShooting({
     onCaptureFailed: restartPreview,
-    onSaved({ id, area }) {
-      setSaved({ id, area });
+    onSaved({ area }) {
+      setSaved(area);
       choice.moveOnFrom(area);
     },
   });
@@ -70,6 +71,7 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
   function pressShutter() {
     const area = choice.settle();
     if (!area || !lens.current) return;
+    setSaved(null);
     shooting.take(lens.current, {
       patientId: chart.patient.id,
       area,
@@ -92,20 +94,19 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
         />
         <GhostLayer ghost={ghost} />
         {gridOn && <ThirdsGrid />}
-        {!shot && <Level />}
-        {!shot && !choice.naming && (
-          <AimingNotes area={choice.current.area} frame={frame} ghost={ghost} />
-        )}
-        {preview === 'failed' && !shot && (
-          <View className="absolute inset-0 bg-black">
-            <CameraMissing onRetry={restartPreview} />
-          </View>
-        )}
-        {saved && <SavedTick area={saved.area} key={saved.id} />}
-        {shot && <Review onRotate={shooting.rotate} shot={shot} />}
-        <View className="absolute inset-x-2 bottom-14" pointerEvents="none">
-          <Notice message={shooting.error} />
-        </View>
+        {shot ? <Review onRotate={shooting.rotate} shot={shot} /> : <Level />}
+      </View>
+    );
+  }
+
+  function drawNotes() {
+    if (shot) return <Verdict shot={shot} />;
+    if (choice.naming) return <CustomAreaField choice={choice} />;
+    if (preview !== 'failed')
+      return <AimingNotes area={choice.current.area} frame={frame} ghost={ghost} />;
+    return (
+      <View className="absolute inset-0 bg-black">
+        <CameraMissing onRetry={restartPreview} />
       </View>
     );
   }
@@ -116,29 +117,29 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
       {!beside && header}
       <View className="flex-1">
         <Measured>{drawFrame}</Measured>
-        {choice.naming && <CustomAreaField choice={choice} />}
+        {drawNotes()}
+        {saved && !shot && <SavedTick area={saved} onEnd={() => setSaved(null)} />}
+        <View className="absolute inset-x-2 bottom-14" pointerEvents="none">
+          <Notice message={shooting.error} />
+        </View>
       </View>
-      <View className={clsx(beside && 'w-80 justify-between')}>
+      <View className={clsx(beside && 'w-80')}>
         {beside && header}
-        <View className="shrink">
+        <View className={clsx(beside && 'flex-1 justify-center', roomy && 'gap-4 pb-4')}>
           <ToolBar
             flash={flash}
             ghost={ghost}
             grid={{ on: gridOn, toggle: () => setGridOn(!gridOn) }}
             locked={locked}
           />
-          <AreaBar
-            choice={choice}
-            locked={locked}
-            wrapped={beside && screen.height >= sizes.column}
+          <AreaBar choice={choice} locked={locked} wrapped={roomy} />
+          <ShutterBar
+            chips={choice.chips}
+            onShutter={pressShutter}
+            ready={preview === 'live'}
+            shooting={shooting}
           />
         </View>
-        <ShutterBar
-          chips={choice.chips}
-          onShutter={pressShutter}
-          ready={preview === 'live'}
-          shooting={shooting}
-        />
       </View>
       <LeaveGuard unsaved={!!shot} />
     </View>
