@@ -44,8 +44,9 @@ export function Viewfinder({ ref, flash, onReady, onFail }: ViewfinderProps) {
 
   useEffect(() => {
     // A page has no flash. The lamp stands in for it, on a camera that has one.
+    if (!track || !('torch' in track.getSettings())) return;
     const lamp = { torch: flash } as MediaTrackConstraintSet;
-    track?.applyConstraints({ advanced: [lamp] }).catch(() => undefined);
+    track.applyConstraints({ advanced: [lamp] }).catch(() => undefined);
   }, [track, flash]);
 
   return (

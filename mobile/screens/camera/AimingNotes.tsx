@@ -45,7 +45,7 @@ export function AimingNotes({ area, ghost, frame }: AimingNotesProps) {
   const note = ghostNote(ghost, frame);
   const side = sideOf(area);
   return (
-    <View className="absolute inset-0 justify-between px-2 pt-1" pointerEvents="box-none">
+    <View className="absolute inset-0 justify-between px-2 pb-1 pt-2.5" pointerEvents="box-none">
       <View aria-live="polite" className="items-center gap-1.5" pointerEvents="none">
         {note && <Caption {...note} />}
         {side ? (

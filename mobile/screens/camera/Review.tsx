@@ -80,7 +80,11 @@ export function Review({ shot, onRotate }: { shot: Shot; onRotate: () => void })
 export function Verdict({ shot }: { shot: Shot }) {
   const verdict = verdictOn(shot, useShotAlignment(shot));
   return (
-    <View aria-live="polite" className="absolute inset-x-2 top-1 items-center" pointerEvents="none">
+    <View
+      aria-live="polite"
+      className="absolute inset-x-2 top-2.5 items-center"
+      pointerEvents="none"
+    >
       {verdict && <Caption {...verdict} />}
     </View>
   );

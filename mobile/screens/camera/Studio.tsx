@@ -28,6 +28,7 @@ import { ShutterBar } from './ShutterBar';
 import { ToolBar, type Toggle } from './ToolBar';
 import { useAreaChoice } from './useAreaChoice';
 import { useGhost } from './useGhost';
+import { usePreview } from './usePreview';
 import { useShooting } from './useShooting';
 
 function useFlash(areaKey: string): Toggle {
@@ -46,20 +47,14 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
   const roomy = beside && screen.height >= sizes.column;
 
   const lens = useRef<Lens>(null);
-  const [preview, setPreview] = useState<'starting' | 'live' | 'failed'>('starting');
-  const [starts, setStarts] = useState(0);
-  function restartPreview() {
-    setPreview('starting');
-    setStarts((count) => count + 1);
-  }
-
+  const preview = usePreview();
   const choice = useAreaChoice(chart);
   const ghost = useGhost(choice);
   const flash = useFlash(choice.current.key);
   const [gridOn, setGridOn] = useState(true);
   const [saved, setSaved] = useState<string | null>(null);
   const shooting = useShooting({
-    onCaptureFailed: restartPreview,
+    onCaptureFailed: preview.restart,
     onSaved({ area }) {
       setSaved(area);
       choice.moveOnFrom(area);
@@ -84,17 +79,24 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
   function drawFrame(space: Size) {
     const { originX: left, originY: top, width, height } = frameIn(space, frame);
     return (
-      <View className="absolute overflow-hidden bg-night-well" style={{ left, top, width, height }}>
-        <Viewfinder
-          flash={flash.on}
-          key={starts}
-          onFail={() => setPreview('failed')}
-          onReady={() => setPreview('live')}
-          ref={lens}
-        />
-        <GhostLayer ghost={ghost} />
-        {gridOn && <ThirdsGrid />}
-        {shot ? <Review onRotate={shooting.rotate} shot={shot} /> : <Level />}
+      <View className="absolute inset-x-0" style={{ top, height }}>
+        <View className="overflow-hidden bg-night-well" style={{ left, width, height }}>
+          <Viewfinder
+            flash={flash.on}
+            key={preview.attempt}
+            onFail={preview.onFail}
+            onReady={preview.onReady}
+            ref={lens}
+          />
+          <GhostLayer ghost={ghost} />
+          {gridOn && <ThirdsGrid />}
+          {shot ? <Review onRotate={shooting.rotate} shot={shot} /> : <Level />}
+        </View>
+        {drawNotes()}
+        {saved && !shot && <SavedTick area={saved} onEnd={() => setSaved(null)} />}
+        <View className="absolute inset-x-2 bottom-14" pointerEvents="none">
+          <Notice message={shooting.error} />
+        </View>
       </View>
     );
   }
@@ -102,11 +104,11 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
   function drawNotes() {
     if (shot) return <Verdict shot={shot} />;
     if (choice.naming) return <CustomAreaField choice={choice} />;
-    if (preview !== 'failed')
+    if (preview.state !== 'failed')
       return <AimingNotes area={choice.current.area} frame={frame} ghost={ghost} />;
     return (
       <View className="absolute inset-0 bg-black">
-        <CameraMissing onRetry={restartPreview} />
+        <CameraMissing onRetry={preview.restart} />
       </View>
     );
   }
@@ -115,14 +117,7 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
   return (
     <View className={clsx('flex-1', beside && 'flex-row')}>
       {!beside && header}
-      <View className="flex-1">
-        <Measured>{drawFrame}</Measured>
-        {drawNotes()}
-        {saved && !shot && <SavedTick area={saved} onEnd={() => setSaved(null)} />}
-        <View className="absolute inset-x-2 bottom-14" pointerEvents="none">
-          <Notice message={shooting.error} />
-        </View>
-      </View>
+      <Measured>{drawFrame}</Measured>
       <View className={clsx(beside && 'w-80')}>
         {beside && header}
         <View className={clsx(beside && 'flex-1 justify-center', roomy && 'gap-4 pb-4')}>
@@ -136,7 +131,7 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
           <ShutterBar
             chips={choice.chips}
             onShutter={pressShutter}
-            ready={preview === 'live'}
+            ready={preview.state === 'live'}
             shooting={shooting}
           />
         </View>

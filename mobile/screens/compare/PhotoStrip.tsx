@@ -32,7 +32,7 @@ export function PhotoStrip({ photos, pair }: { photos: Photo[]; pair: Pair }) {
               aria-label={
                 side ? `${date}, shown as ${side}` : `${date}, replace ${sideOf(pair.replaceable)}`
               }
-              className="items-center gap-0.5 px-1"
+              className="items-center gap-0.5 px-1.5"
               key={photo.id}
               onPress={() => pair.pick(photo)}
             >

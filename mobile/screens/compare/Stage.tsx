@@ -7,6 +7,7 @@ import {
   type Size,
 } from '@clinic/core';
 import { clsx } from 'clsx';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Measured } from '@/components/Measured';
@@ -23,7 +24,7 @@ function undoing({ rotation, dx, dy }: Alignment, pane: Size) {
   const longEdge = Math.max(pane.width, pane.height);
   return {
     transform: [
-      { rotate: `${-rotation.toFixed(5)}rad` },
+      { rotate: `${(-rotation).toFixed(5)}rad` },
       { translateX: -dx * longEdge },
       { translateY: -dy * longEdge },
     ],
@@ -54,42 +55,44 @@ type StageProps = {
 export function Stage({ earlier, later, sideBySide, alignment }: StageProps) {
   const zoom = useZoom();
   const divider = useDividerPlace();
+  const [datesHeight, setDatesHeight] = useState(0);
 
   function drawPanes({ width, height }: Size) {
-    const room = { width: sideBySide ? (width - GAP) / 2 : width, height };
+    const room = { width: sideBySide ? (width - GAP) / 2 : width, height: height - datesHeight };
     const pane = frameIn(room, orientationOf(later));
     return (
-      <View>
-        <ZoomSurface pane={pane} zoom={zoom}>
-          <View className="flex-row overflow-hidden" style={{ gap: GAP }}>
-            <ZoomPane pane={pane} zoom={zoom}>
-              <WholePhoto photo={earlier} />
-            </ZoomPane>
-            <View style={!sideBySide && StyleSheet.absoluteFill}>
-              <LeftOfDivider pane={pane} place={divider} whole={sideBySide}>
-                <ZoomPane pane={pane} zoom={zoom}>
-                  <View style={[StyleSheet.absoluteFill, alignment && undoing(alignment, pane)]}>
-                    <WholePhoto photo={later} />
-                  </View>
-                </ZoomPane>
-              </LeftOfDivider>
-            </View>
-          </View>
-        </ZoomSurface>
-        {!sideBySide && <Divider pane={pane} place={divider} />}
+      <>
         <View
           className={clsx(
-            'absolute inset-x-1.5 items-start gap-2',
+            'gap-2 px-1.5 py-1.5',
             sideBySide ? 'flex-row justify-around' : 'flex-row-reverse justify-between',
           )}
-          pointerEvents="none"
-          // Above the photos where there is room, and over their top edge where there is not.
-          style={pane.originY >= 32 ? { top: -32 } : { top: 6 }}
+          onLayout={({ nativeEvent }) => setDatesHeight(nativeEvent.layout.height)}
+          style={{ minWidth: pane.width * (sideBySide ? 2 : 1), maxWidth: width }}
         >
           <DatePill photo={earlier} side="Before" />
           <DatePill photo={later} side="After" />
         </View>
-      </View>
+        <View>
+          <ZoomSurface pane={pane} zoom={zoom}>
+            <View className="flex-row overflow-hidden" style={{ gap: GAP }}>
+              <ZoomPane pane={pane} zoom={zoom}>
+                <WholePhoto photo={earlier} />
+              </ZoomPane>
+              <View style={!sideBySide && StyleSheet.absoluteFill}>
+                <LeftOfDivider pane={pane} place={divider} whole={sideBySide}>
+                  <ZoomPane pane={pane} zoom={zoom}>
+                    <View style={[StyleSheet.absoluteFill, alignment && undoing(alignment, pane)]}>
+                      <WholePhoto photo={later} />
+                    </View>
+                  </ZoomPane>
+                </LeftOfDivider>
+              </View>
+            </View>
+          </ZoomSurface>
+          {!sideBySide && <Divider pane={pane} place={divider} />}
+        </View>
+      </>
     );
   }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
 import { Measured } from '@/components/Measured';
 import { Notice } from '@/components/Notice';
 import { Hero } from '@/components/States';
@@ -14,6 +15,7 @@ import { undoTakenInError } from '@/services/photos/correctPhoto';
 import { requireActor } from '@/stores/signIn';
 
 import type { StaffScreenProps } from '../routes';
+import { NeverForMarketingSwitch } from '../shared/NeverForMarketingSwitch';
 import { WithChart } from '../shared/WithChart';
 import { ChangeAreaDialog, TakenInErrorDialog } from './CorrectionDialogs';
 import { Viewer } from './Viewer';
@@ -60,6 +62,11 @@ function PhotoDetails({ photo }: { photo: Photo }) {
         tone="caution"
       />
       <Notice message={undo.error} />
+      {!mark && (
+        <Card>
+          <NeverForMarketingSwitch photo={photo} />
+        </Card>
+      )}
       <View className="flex-row flex-wrap justify-center gap-2">
         <Button
           icon="pricetag-outline"

@@ -10,12 +10,15 @@ import { fullName } from '@/services/patients/patientDetails';
 
 import { useStaffNavigation } from '../routes';
 
+const ROOMY_HEIGHT = 760;
+
 type ViewerProps = { title: string; patient: Patient; controls: ReactNode; children: ReactNode };
 
 /** Pictures on black, with their controls below them or, on a wide screen, beside them. */
 export function Viewer({ title, patient, controls, children }: ViewerProps) {
   const navigation = useStaffNavigation();
-  const beside = orientationOf(useWindowDimensions()) === 'landscape' && !!controls;
+  const screen = useWindowDimensions();
+  const beside = orientationOf(screen) === 'landscape' && !!controls;
   const header = (
     <View className="flex-row items-center gap-2 py-1.5 pl-3 pr-16">
       <IconButton
@@ -42,7 +45,9 @@ export function Viewer({ title, patient, controls, children }: ViewerProps) {
         <View className={beside ? 'w-80' : 'max-h-[42%]'}>
           {beside && header}
           <ScrollView contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}>
-            <Column className="gap-2 py-2.5">{controls}</Column>
+            <Column className={clsx('py-2.5', screen.height > ROOMY_HEIGHT ? 'gap-3.5' : 'gap-2')}>
+              {controls}
+            </Column>
           </ScrollView>
         </View>
       </View>
