@@ -21,8 +21,8 @@ export function scheduleHousekeeping(app: FastifyInstance, context: Context): Pr
   let latest = round();
   const timer = setInterval(() => {
     latest = latest.then(round);
-  }, INTERVAL_MS).unref();
-  app.addHook('preClose', async () => {
+  }, INTERVAL_MS);
+  app.addHook('onClose', async () => {
     clearInterval(timer);
     await latest;
   });

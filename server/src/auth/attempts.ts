@@ -59,8 +59,7 @@ export async function refillAllowances(db: Db, allowances: Allowance[]): Promise
   await db.deleteFrom('attempts').where('subject_hash', 'in', subjects).execute();
 }
 
-// Few at once: scrypt shares Node's thread pool with media writes, and a crowd of right passwords
-// would otherwise hold the whole allowance while they wait.
+// Few at once, or a crowd of right passwords would hold the whole allowance while they wait.
 const guessesUnderWay = new Semaphore(2);
 
 /**

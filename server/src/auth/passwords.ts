@@ -1,4 +1,7 @@
-import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto';
+import { randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import { Semaphore } from 'async-mutex';
 
 import type { AuthPolicy } from './policy';
 
@@ -8,12 +11,16 @@ type StoredHash = { scrypt: Cost; salt: string; key: string };
 const KEY_BYTES = 32;
 const MAX_MEMORY_BYTES = 256 * 1024 * 1024;
 
+const runScrypt = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
+
+// Node has four pool threads. A burst that took them all would stall uploads and new connections to
+// PostgreSQL.
+const hashing = new Semaphore(2);
+
 const deriveKey = (password: string, salt: string, cost: Cost) =>
-  new Promise<Buffer>((resolve, reject) => {
-    scrypt(password, salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY_BYTES }, (error, key) =>
-      error ? reject(error) : resolve(key),
-    );
-  });
+  hashing.runExclusive(() =>
+    runScrypt(password, salt, KEY_BYTES, { ...cost, maxmem: MAX_MEMORY_BYTES }),
+  );
 
 /** The cost is stored with the hash, so that a later release can raise it. */
 export async function hashPassword(password: string, cost: Cost): Promise<string> {

@@ -8,6 +8,9 @@ import { loggableFault } from './logging';
 const OUTAGE =
   /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOSPC|SQLITE_BUSY|SQLITE_FULL|08|53|57)/;
 
+/** The PostgreSQL driver gives these no code. */
+const LOST_CONNECTION = /^(Connection terminated|timeout exceeded when trying to connect)/;
+
 export const storageUnavailable = () =>
   new ApiError('unavailable', 'The server can’t reach its storage. Try again shortly.');
 
@@ -26,7 +29,7 @@ function answerTo(error: FastifyError | ApiError, request: FastifyRequest): ApiE
   if (status < 500) return new ApiError('invalid_request', error.message);
 
   request.log.error(loggableFault(error), 'request failed');
-  if (OUTAGE.test(error.code)) return storageUnavailable();
+  if (OUTAGE.test(error.code) || LOST_CONNECTION.test(error.message)) return storageUnavailable();
   return new ApiError('internal', 'Something went wrong on the server. Try again shortly.');
 }
 
