@@ -54,8 +54,16 @@ async function createClinicTables({ schema }: Kysely<unknown>) {
     .addColumn('counter', 'bigint', required)
     .addColumn('deleted_since', 'bigint')
     .addColumn('entry', 'text', required)
-    .addPrimaryKeyConstraint('records_by_id', ['clinic_id', 'id'])
-    .addUniqueConstraint('records_by_counter', ['clinic_id', 'counter'])
+    .addPrimaryKeyConstraint('records_by_id', ['id', 'clinic_id'])
+    .execute();
+  // Given stale statistics and any index that starts with the clinic, PostgreSQL finds a push's ids
+  // by walking the whole clinic. So this one has a condition, which every row meets.
+  await schema
+    .createIndex('records_by_counter')
+    .unique()
+    .on('records')
+    .columns(['clinic_id', 'counter'])
+    .where('counter', '<>', 0)
     .execute();
   await schema
     .createTable('applied_patches')

@@ -10,6 +10,9 @@ export async function openSqlite(file: string): Promise<Database> {
   const connection = new Sqlite(file);
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: connection }) });
   try {
+    // Random ids scatter a push over the whole index: fewer pages, copied back less often, cost less.
+    connection.pragma('page_size = 16384');
+    connection.pragma('wal_autocheckpoint = 2500');
     connection.pragma('journal_mode = WAL');
     // These last only as long as the connection.
     connection.pragma('synchronous = FULL');

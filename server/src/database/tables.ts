@@ -1,5 +1,5 @@
 import type { RecordType } from '@clinic/core';
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 
 /** Times are milliseconds since 1970, by the server's clock. */
 export type Tables = {
@@ -27,6 +27,9 @@ export type Tables = {
     scrubbed_at: number | null;
   };
 };
+
+/** True of every record. A query that states it may use the index `records_by_counter`. */
+export const WALKS_THE_CLINIC = sql<boolean>`counter <> 0`;
 
 /** A connection pool or a transaction. */
 export type Db = Kysely<Tables>;

@@ -1,7 +1,7 @@
 import { patientIdOf, type Entry, type Patch, type RecordType } from '@clinic/core';
 
 import type { Context } from '../context';
-import type { Db, Tables } from '../database/tables';
+import { WALKS_THE_CLINIC, type Db, type Tables } from '../database/tables';
 import type { ClinicHead } from './cursor';
 
 /** Well inside both databases' limits on a statement's parameters. */
@@ -167,13 +167,13 @@ export class Ledger {
   private async savePurges(patientIds: string[]) {
     const clinic_id = this.clinic.id;
     // These scan the clinic: an index by patient would slow every push to speed a rare purge.
-    for (const table of ['records', 'applied_patches'] as const) {
-      await this.tx
+    const deletionFrom = (table: 'records' | 'applied_patches') =>
+      this.tx
         .deleteFrom(table)
         .where('clinic_id', '=', clinic_id)
-        .where('patient_id', 'in', patientIds)
-        .execute();
-    }
+        .where('patient_id', 'in', patientIds);
+    await deletionFrom('records').where(WALKS_THE_CLINIC).execute();
+    await deletionFrom('applied_patches').execute();
     const purged_at = this.now.getTime();
     await this.tx
       .insertInto('purge_cleanups')

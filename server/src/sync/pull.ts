@@ -1,7 +1,7 @@
 import { LIMITS, type PullPage } from '@clinic/core';
 import { sql } from 'kysely';
 
-import type { Db } from '../database/tables';
+import { WALKS_THE_CLINIC, type Db } from '../database/tables';
 import { counterOf, cursorAt, type ClinicHead } from './cursor';
 
 /** Room for all of a page but its entries. */
@@ -14,6 +14,7 @@ async function readPage(db: Db, clinicId: string, since: number) {
     .selectFrom('records')
     .where('clinic_id', '=', clinicId)
     .where('counter', '>', since)
+    .where(WALKS_THE_CLINIC)
     .orderBy('counter')
     .select('counter');
   // The database finds the page's end, so that a run of long consents never fills our memory.
