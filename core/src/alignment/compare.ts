@@ -13,6 +13,8 @@ const MISMATCH = 0.5;
 const LEAST_MISFIT = 0.02;
 /** The side of a treated patch, as a share of the long edge. */
 const PATCH_SIDE = 0.25;
+/** As a share of all detail, since in a bare picture one patch can hold the whole of it. */
+const MOST_FORGIVEN = 0.3;
 const FIXED_POINT = 4096;
 
 /** How well the pictures agree around each cell, under one alignment. */
@@ -97,8 +99,10 @@ export function agreementBarOnePatch(
   cells: Grid,
 ): number {
   const missed = focus.map((weight, cell) => weight * (detailed[cell]! - matched[cell]!));
-  const forgiven = heaviestSquare(missed, cells, Math.round(PATCH_SIDE * cells.unit));
-  return weigh(matched, focus).sum / (weigh(detailed, focus).sum - forgiven || 1);
+  const patch = heaviestSquare(missed, cells, Math.round(PATCH_SIDE * cells.unit));
+  const allDetail = weigh(detailed, focus).sum;
+  const forgiven = Math.min(patch, MOST_FORGIVEN * allDetail);
+  return weigh(matched, focus).sum / (allDetail - forgiven || 1);
 }
 
 /** The weights, with zero wherever `rival` fits better than `comparison`. */

@@ -82,6 +82,16 @@ test.each([
   ).toEqual([]);
 });
 
+test('two people are not matched in pictures too small to tell much apart', () => {
+  const thumbnail = (random) =>
+    photograph(random, CLINIC_SCENES.portrait(random), { width: 36, height: 48 });
+  const random = seededRandom(4);
+  const answers = Array.from({ length: 40 }, () =>
+    measureAlignment(thumbnail(random), thumbnail(random)),
+  );
+  expect(answers.filter(Boolean)).toEqual([]);
+});
+
 describe('input', () => {
   const random = seededRandom(2);
   const picture = photograph(random, CLINIC_SCENES.portrait(random));

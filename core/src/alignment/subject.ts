@@ -12,7 +12,7 @@ const PERSON_SEARCH: SearchPlan = { shift: 0.18, scale: 1.09, rotation: 0.09, ke
 /** The agreement, over the frame and at its core, below which something else may have moved. */
 const DOUBTFUL = { frame: 0.6, core: 0.3 };
 /** Support over the frame that a person on a plain backdrop doesn't reach. */
-const BUSY_SUPPORT = 0.5;
+const BUSY_SUPPORT = 0.55;
 /** A busy room shows around a small person, so there the core has to agree this well. */
 const SURE_CORE = 0.75;
 const EXPLAINED_CELL = 0.7;

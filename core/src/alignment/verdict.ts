@@ -7,6 +7,8 @@ import { repetition } from './search';
 import type { Layers } from './subject';
 
 const MOST_REPETITION = 0.85;
+/** No search starts near this scale, or its inverse, so a fit that ends there has run away. */
+const RUNAWAY_SCALE = 1.7;
 const SAME_PIXELS = 0.7;
 
 function evidenceFor({ level, subject, room }: Layers, focus: Focus) {
@@ -46,13 +48,20 @@ const BARS: Partial<Evidence>[] = [
   { coreAgreement: 0.46, stillRoomSupport: 0.07, firmness: 2.2 },
 ];
 
+/** Below this long edge, what tells two faces apart is lost, so nearly everything has to match. */
+const SMALL_PICTURE = 96;
+const SMALL_PICTURE_BARS = [{ frameAgreement: 0.87, frameSupport: 0.5, firmness: 1.65 }];
+
 const clears = (evidence: Evidence, bar: Partial<Evidence>) =>
   Object.entries(bar).every(([measure, least]) => evidence[measure as keyof Evidence] >= least);
 
 /** Whether the pictures show the same subject, and only this alignment fits it. */
-export function isConvincing({ middle }: Pyramid, layers: Layers, focus: Focus): boolean {
+export function isConvincing({ fine, middle }: Pyramid, layers: Layers, focus: Focus): boolean {
+  const { scale } = layers.subject.alignment;
+  if (Math.max(scale, 1 / scale) > RUNAWAY_SCALE) return false;
   const evidence = evidenceFor(layers, focus);
+  const bars = fine.unit < SMALL_PICTURE ? SMALL_PICTURE_BARS : BARS;
   return (
-    BARS.some((bar) => clears(evidence, bar)) && repetition(middle, focus.frame) < MOST_REPETITION
+    bars.some((bar) => clears(evidence, bar)) && repetition(middle, focus.frame) < MOST_REPETITION
   );
 }
