@@ -49,3 +49,14 @@ test('over plain HTTP from another machine, the app says that it needs HTTPS', a
   await expect(app.heading('This app needs HTTPS')).toBeVisible();
   await page.unrouteAll({ behavior: 'wait' });
 });
+
+test('the browser app reloads while the server is down', async ({ app, page, clinic, server }) => {
+  await clinic.addPatient();
+  await app.join();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await server.stop();
+  await page.reload();
+  await app.unlock();
+  await expect(app.text('Offline')).toBeVisible();
+  await app.openPatient();
+});

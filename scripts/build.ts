@@ -9,6 +9,7 @@ import { globSync } from 'tinyglobby';
 import { ROOT, expoExport } from './expo';
 
 const DIST = path.join(ROOT, 'dist');
+const WEB = path.join(DIST, 'web');
 const STAMP = path.join(DIST, '.web-sources');
 
 function webSourcesHash(): string {
@@ -20,6 +21,16 @@ function webSourcesHash(): string {
   const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
   for (const file of files.sort()) hash.update(file).update(readFileSync(path.join(ROOT, file)));
   return hash.digest('hex');
+}
+
+function buildServiceWorker(version: string) {
+  const files = globSync(['_expo/**', 'assets/**/{Inter_,Ionicons,splash}*'], { cwd: WEB });
+  buildSync({
+    entryPoints: [path.join(ROOT, 'mobile/serviceWorker/index.ts')],
+    outfile: path.join(WEB, 'serviceWorker.js'),
+    define: { APP: JSON.stringify({ version, files: files.map((file) => `/${file}`) }) },
+    bundle: true,
+  });
 }
 
 buildSync({
@@ -36,6 +47,7 @@ const sources = webSourcesHash();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== sources) {
   console.error('Building the browser app…');
   rmSync(STAMP, { force: true });
-  expoExport(['web'], path.join(DIST, 'web'));
+  expoExport(['web'], WEB);
+  buildServiceWorker(sources);
   writeFileSync(STAMP, sources);
 }

@@ -22,8 +22,12 @@ export class TestServer {
     this.url = this.running.url;
   }
 
-  async restart() {
+  async stop() {
     await this.running.close();
+  }
+
+  async restart() {
+    await this.stop();
     await this.start();
   }
 
@@ -32,13 +36,13 @@ export class TestServer {
   }
 
   async restoreBackup() {
-    await this.running.close();
+    await this.stop();
     await restore(path.join(this.folder, 'backup'), this.dataDir);
     await this.start();
   }
 
   async remove() {
-    await this.running.close();
+    await this.stop();
     rmSync(this.folder, { recursive: true });
   }
 }

@@ -60,7 +60,7 @@ test('the share sheet covers the screen on iOS, and locks it on Android', async 
 
 test.each([
   [5, false],
-  [31, true],
+  [31, Platform.OS === 'android'], // On iOS the dialog only takes the focus.
 ])('after %d s in the camera permission dialog, locked is %s', async (seconds, locked) => {
   let answer;
   let asking;

@@ -3,6 +3,7 @@ import { CryptoDigestAlgorithm, digestStringAsync, getRandomValues } from 'expo-
 
 import { openMediaFolder } from './mediaFolder';
 import { moment } from './moment';
+import { isConnected } from './network';
 import type { Device } from './ports';
 import { secrets } from './secrets';
 
@@ -13,4 +14,5 @@ export const device: Device = {
   sha256Hex: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   moment,
+  isConnected,
 };

@@ -16,6 +16,8 @@ export const host: Host = {
       void navigator.locks.request('clinic-photo-consent', () => {
         clearTimeout(waiting);
         void navigator.storage.persist();
+        // Without the worker, the app still runs. It just can't be reloaded offline.
+        if (!__DEV__) navigator.serviceWorker?.register('/serviceWorker.js').catch(() => undefined);
         resolve();
         return new Promise<never>(() => undefined);
       });

@@ -4,3 +4,5 @@ import NetInfo from '@react-native-community/netinfo';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const onConnectionChange = (listener: () => void) => NetInfo.addEventListener(listener);
+
+export const isConnected = async () => (await NetInfo.fetch()).isConnected === true;

@@ -6,6 +6,8 @@ export type Device = {
   sha256Hex: (text: string) => Promise<string>;
   randomBytes: (count: number) => Uint8Array;
   moment: () => Moment;
+  /** Whether the device is on a network, which says nothing of the server. */
+  isConnected: () => Promise<boolean>;
 };
 
 /** `wall` follows the user's clock. `steady` never goes back, but stops while the device sleeps. */

@@ -22,6 +22,7 @@ export function memoryDevice(
   const device: Device = {
     moment,
     randomBytes,
+    isConnected: async () => true,
     sha256Hex: async (text) => hash('sha256', text),
     secrets: {
       get: async (key) => disk.secrets.get(key) ?? null,

@@ -12,6 +12,9 @@ import { useStaff } from '@/hooks/clinic';
 
 import { usePinEntry } from './usePinEntry';
 
+/** With many staff the grid scrolls, so that the pad stays on screen. */
+const ROOM_FOR_PAD = 680;
+
 function PinEntry({ person }: { person: Staff | undefined }) {
   const { count, problem, cooldownSeconds, onKey } = usePinEntry(person?.id);
   const alert = cooldownSeconds ? `Too many tries. Wait ${cooldownSeconds} s.` : problem;
@@ -60,7 +63,9 @@ export function UnlockPanel({ title, footer }: UnlockPanelProps) {
             </Text>
             <ScrollView
               nestedScrollEnabled
-              style={{ maxHeight: height * (sideBySide ? 0.6 : 0.25) }}
+              style={{
+                maxHeight: sideBySide ? height * 0.6 : Math.max(height / 4, height - ROOM_FOR_PAD),
+              }}
             >
               <View
                 aria-label="Staff"

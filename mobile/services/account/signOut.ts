@@ -18,8 +18,9 @@ export async function signOut(installation: Installation, sync: Sync): Promise<v
   await authApi.signOut(await connect()).catch(() => undefined);
   await vault.forgetToken();
 
-  const { queue, clinicRecords } = records.snapshot;
-  if (synced && queue.items.length === 0) {
+  const { queue, clinicRecords, state } = records.snapshot;
+  const hasDrafts = state.templateDraft || state.unfinished.some(({ kind }) => kind === 'details');
+  if (synced && queue.items.length === 0 && !hasDrafts) {
     await media.folder.remove((await media.folder.list()).map(({ key }) => key));
     await device.openStore(identity.storeName).clear();
     await vault.forgetPins(clinicRecords.staff.map(({ id }) => id));

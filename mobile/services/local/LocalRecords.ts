@@ -154,8 +154,9 @@ export class LocalRecords {
     const survives = (item: QueueItem) => !purged.has(queuedPatientId(item));
     if (clinicRecords.purges !== before.clinicRecords.purges) {
       // A purge marker erases its patient's chart, queued work and drafts in the same write.
-      for (const { id } of clinicRecords.purges)
-        if (before.index.has(id)) charts.set(id, undefined);
+      // Reading a chart first is how the pieces that it has spilled into are found.
+      const doomed = await this.readCharts(clinicRecords.purges.map(({ id }) => id));
+      for (const id of doomed.keys()) charts.set(id, undefined);
       reviseQueue = (item) =>
         !survives(item) ? null : write.reviseQueue ? write.reviseQueue(item) : item;
       const unfinished = before.state.unfinished.filter(({ patientId }) => !purged.has(patientId));

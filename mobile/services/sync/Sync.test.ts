@@ -67,6 +67,23 @@ test('a photo is failed after repeated errors, and a later sync uploads it', asy
   expect(await states()).toEqual(['uploaded', 'uploaded']);
 });
 
+test.each([
+  ['airplane mode', false, 'pending'],
+  ['an unreachable server', true, 'failed'],
+])('repeated tries with %s (connected: %s) leave a photo %s', async (_, connected, uploadState) => {
+  device.hardware.device.isConnected = async () => connected;
+  server.switches.offline = true;
+  const patient = await device.addPatient();
+  await device.takePhoto(patient);
+  for (let tries = 0; tries < FAILED_AFTER; tries++)
+    await expect(device.sync.everything()).rejects.toThrow();
+  expect((await device.chart(patient)).photos).toMatchObject([{ uploadState }]);
+
+  server.switches.offline = false;
+  await device.sync.everything();
+  expect((await device.chart(patient)).photos).toMatchObject([{ uploadState: 'uploaded' }]);
+});
+
 test('a hung upload does not delay a withdrawal', async () => {
   const patient = await device.addPatient();
   const consent = await device.sign(patient);
@@ -242,6 +259,16 @@ test('a device that was offline through a purge erases its copy and brings nothi
     patientId: patient.id,
     typed: { lastName: 'Vanishing-Smith' },
   });
+
+  // A chart so large that it spills, on a device that has not opened it since it started.
+  const visits = range(100).map(() => ({
+    ...clinic.build.visit(patient),
+    note: 'Vanishing '.repeat(399).trim(),
+  }));
+  await saveWork(stale.workspace, patient.id, () => ({
+    create: visits.map((record) => ({ type: 'visit', record })),
+  }));
+  await stale.restart();
 
   await deletePatient(device, patient.id);
   await expect(purgePatient(device, patient.id)).rejects.toMatchObject({ code: 'purge_too_early' });

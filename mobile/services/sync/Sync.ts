@@ -10,7 +10,7 @@ import { pull } from './pull';
 import { pushQueue, requeueSetAside } from './push';
 import { receive } from './receive';
 import { recover } from './recover';
-import { uploadMedia } from './uploads';
+import { FAILED_AFTER, countFailure, uploadMedia } from './uploads';
 
 export type SyncActivity = {
   /** How far a pull of several pages has got, from 0 to 1. */
@@ -52,8 +52,15 @@ export class Sync {
 
   /** Records, then media, then the word that the media has arrived. */
   async everything(): Promise<void> {
-    await this.records();
-    const { records } = this.workspace;
+    const { records, device } = this.workspace;
+    await this.records().catch(async (error: unknown) => {
+      // In airplane mode photos stay pending. On a network, an unreachable server is a failed try.
+      const unreachable =
+        isProblem(error, 'offline', 'unavailable') && (await device.isConnected());
+      if (unreachable)
+        await countFailure(this.workspace, ({ failures }) => failures < FAILED_AFTER);
+      throw error;
+    });
     const { queue } = records.snapshot;
     await this.media();
     if (records.snapshot.queue !== queue) await this.records();

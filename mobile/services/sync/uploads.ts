@@ -1,5 +1,7 @@
-import { mediaKeyParts, type Patch } from '@clinic/core';
+import { mediaKeyParts, type Patch, type Photo } from '@clinic/core';
 import sortBy from 'lodash/sortBy';
+
+import type { Device } from '@/platform/ports';
 
 import type { Connection } from '../api/client';
 import { mediaApi } from '../api/mediaApi';
@@ -12,41 +14,54 @@ import type { Workspace } from '../workspace';
 /** A photo shows as `failed` from this many errors on. Every later sync still tries it. */
 export const FAILED_AFTER = 3;
 
-const replacing = (upload: QueuedUpload, next: QueuedUpload | null) => (item: QueueItem) =>
-  item === upload ? next : item;
+const sameUpload = (item: QueueItem, { keys }: QueuedUpload) =>
+  isUpload(item) && item.keys === keys;
+
+function uploadStatePatch(
+  device: Device,
+  { keys }: QueuedUpload,
+  uploadState: Photo['uploadState'],
+): Patch {
+  const { patientId, recordId } = mediaKeyParts(keys[0]);
+  return {
+    op: 'patch',
+    id: newId(device),
+    type: 'photo',
+    recordId,
+    patientId,
+    fields: { uploadState },
+  };
+}
 
 function markSent({ records, device }: Workspace, upload: QueuedUpload): Promise<void> {
   const { patientId, recordId } = mediaKeyParts(upload.keys[0]);
   return records.writeFromChart(patientId, ({ photos }) => {
-    const reviseQueue = replacing(upload, null);
+    const reviseQueue = (item: QueueItem) => (sameUpload(item, upload) ? null : item);
     const photo = photos.find(({ id }) => id === recordId);
     const whole =
       photo && [photo.mediaKey, photo.thumbKey].every((key) => upload.keys.includes(key));
     if (!whole || photo.uploadState === 'uploaded') return { reviseQueue };
 
-    const fields = { uploadState: 'uploaded' } as const;
-    const change: Patch = {
-      op: 'patch',
-      id: newId(device),
-      type: 'photo',
-      recordId,
-      patientId,
-      fields,
-    };
+    const change = uploadStatePatch(device, upload, 'uploaded');
     return { reviseQueue, edits: editsFrom([change]), enqueue: [{ change }] };
   });
 }
 
-function countFailure({ records }: Workspace, upload: QueuedUpload): Promise<void> {
-  const { patientId, recordId } = mediaKeyParts(upload.keys[0]);
-  const failures = upload.failures + 1;
-  // `failed` describes this device's tries, so it is stored and not synced.
-  const failed = { type: 'photo', recordId, fields: { uploadState: 'failed' } } as const;
-  return records.write(() => ({
-    reviseQueue: replacing(upload, { ...upload, failures }),
-    edits: failures >= FAILED_AFTER ? new Map([[patientId, [failed]]]) : undefined,
-  }));
-}
+/** `failed` describes this device's tries, so it is stored and not synced. */
+export const countFailure = (
+  { records, device }: Workspace,
+  concerns: (upload: QueuedUpload) => boolean,
+): Promise<void> =>
+  records.write(({ queue }) => {
+    const counts = (item: QueueItem): item is QueuedUpload => isUpload(item) && concerns(item);
+    const nowFailed = queue.items
+      .filter(counts)
+      .filter(({ failures }) => failures + 1 === FAILED_AFTER);
+    return {
+      reviseQueue: (item) => (counts(item) ? { ...item, failures: item.failures + 1 } : item),
+      edits: editsFrom(nowFailed.map((upload) => uploadStatePatch(device, upload, 'failed'))),
+    };
+  });
 
 async function send({ media, records }: Workspace, connection: Connection, { keys }: QueuedUpload) {
   const { patientId, recordId } = mediaKeyParts(keys[0]);
@@ -84,7 +99,7 @@ export async function uploadMedia(workspace: Workspace, connection: Connection):
       await markSent(workspace, upload);
     } catch (error) {
       if (isProblem(error, 'unauthorized')) throw error;
-      await countFailure(workspace, upload);
+      await countFailure(workspace, (item) => sameUpload(item, upload));
       if (isProblem(error, 'offline', 'unavailable')) throw error;
       errors.push(error);
     }
