@@ -30,3 +30,10 @@ export async function takeVisit(app: App, ...areas: string[]) {
   await app.tap('Done');
   await expect(app.button('New visit')).toBeVisible();
 }
+
+/** From a fresh install to the camera of the clinic's usual patient. */
+export async function joinAtCamera(app: App) {
+  await app.join();
+  await app.openPatient();
+  await openCamera(app);
+}
