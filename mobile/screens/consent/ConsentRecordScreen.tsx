@@ -50,8 +50,8 @@ function SignatureLine({ consent }: { consent: Consent }) {
 }
 
 const FactRow = ({ label, children }: { label: string; children: ReactNode }) => (
-  <View className="flex-row items-baseline gap-3 px-4 py-2.5">
-    <Text className="w-1/3" tone="muted" variant="footnote">
+  <View className="flex-row flex-wrap items-baseline gap-x-3 px-4 py-2.5">
+    <Text className="min-w-[7rem]" tone="muted" variant="footnote">
       {label}
     </Text>
     {children}
@@ -77,7 +77,7 @@ function SignedRecord({ entry, patient }: { entry: HistoryEntry; patient: Patien
         </FactRow>
         {facts.map(({ label, value }) => (
           <FactRow key={label} label={label}>
-            <Text className="flex-1 text-left" variant="subhead">
+            <Text className="min-w-0 shrink grow basis-[10rem] text-left" variant="subhead">
               {value}
             </Text>
           </FactRow>

@@ -126,6 +126,7 @@ function PatientPage({
     <Screen>
       <Header
         onBack={() => navigation.goBack()}
+        oneLine
         right={
           <Button
             label="Edit"

@@ -45,6 +45,7 @@ export function ConsentForm({
   return (
     <Screen>
       <Header
+        oneLine
         right={<IconButton icon="lock-closed" label="Staff unlock" onPress={onLeave} />}
         title={patientName}
       />

@@ -41,9 +41,9 @@ function PadWithControls({ onSigned, onClose }: SignatureSheetProps) {
 
   return (
     <View className="gap-3 p-4">
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
         <Button label="Cancel" look="white" onPress={onClose} small />
-        <View className="flex-row gap-2">
+        <View className="grow flex-row justify-center gap-2">
           <IconButton icon="arrow-undo-outline" label="Undo" onPress={() => pad.current?.undo()} />
           <IconButton icon="trash-outline" label="Clear" onPress={() => pad.current?.clear()} />
         </View>

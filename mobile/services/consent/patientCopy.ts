@@ -19,6 +19,8 @@ const STYLE = `
   h2 { margin: 0; font-size: 10pt; break-after: avoid; }
   p { margin: 0 0 2pt; white-space: pre-wrap; }
   section { margin-bottom: 8pt; }
+  /* The choices and the age statement stay on the signature's page. */
+  section:nth-last-of-type(-n + 2) { break-inside: avoid; break-after: avoid; }
   table { width: 100%; margin-bottom: 12pt; border-collapse: collapse; }
   th, td { padding: 2pt 0; border-bottom: 0.5pt solid silver; text-align: left; vertical-align: top; }
   th { width: 28%; font-weight: normal; color: dimgrey; }
