@@ -27,6 +27,9 @@ jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(async () => undefined),
 }));
 
+// expo-sensors loads this on Android, and jest-expo has no double for it.
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));
+
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
