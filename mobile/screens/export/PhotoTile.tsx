@@ -1,5 +1,6 @@
 import { PHOTO_REASONS, formatDate, type ExportBlock, type Photo } from '@clinic/core';
 import { clsx } from 'clsx';
+import floor from 'lodash/floor';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -28,8 +29,10 @@ export const PhotoTile = memo(function PhotoTile({
 }: PhotoTileProps) {
   const name = `${photo.area}, ${formatDate(photo.capturedAt)}`;
   const note = block ?? (photo.neverForMarketing ? PHOTO_REASONS.neverForMarketing : null);
+  // Rounded down, so that only large text makes a line wrap.
+  const percent = floor(100 / perLine, 1);
   return (
-    <View className="min-w-[5rem] px-1 pb-1" style={{ width: `${100 / perLine}%` }}>
+    <View className="min-w-[5rem] px-1 pb-1" style={{ width: `${percent}%` }}>
       <Tappable
         aria-checked={selected}
         aria-label={block ? `${name}, blocked: ${block}` : name}

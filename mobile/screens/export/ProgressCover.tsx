@@ -31,13 +31,12 @@ export function ProgressCover({ progress, stage, onCancel }: ProgressCoverProps)
   return (
     <Overlay onClose={onCancel}>
       {stage}
-      <Page
-        centred
-        footer={<Button disabled={tooLate} label="Cancel" look="grey" onPress={onCancel} />}
-      >
+      <Page centred>
         <Hero icon="share-outline" message={text} title="Preparing the export">
-          <View className="w-60">
+          <View className="w-60 gap-8">
             <ProgressBar label="Export" progress={share} />
+            {/* Not at the foot, where a double tap on Export would land on it. */}
+            <Button disabled={tooLate} label="Cancel" look="grey" onPress={onCancel} />
           </View>
         </Hero>
       </Page>
