@@ -1,7 +1,8 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './app/App';
+import { host } from './platform/host';
 import { startCrashReports } from './services/crashReports';
 
-startCrashReports(process.env.EXPO_PUBLIC_SENTRY_DSN);
+void host.sentryDsn().then(startCrashReports);
 registerRootComponent(App);

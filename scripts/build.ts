@@ -17,8 +17,7 @@ function webSourcesHash(): string {
     cwd: ROOT,
     ignore: ['**/node_modules', '**/testing', '**/*.test.*', 'mobile/{ios,android}'],
   });
-  const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  const hash = createHash('sha256').update(JSON.stringify(settings.sort()));
+  const hash = createHash('sha256');
   for (const file of files.sort()) hash.update(file).update(readFileSync(path.join(ROOT, file)));
   return hash.digest('hex');
 }

@@ -6,10 +6,14 @@ type Person = { name: string; pin: string };
 
 /** One device, used as a person would use it. */
 export class App {
+  readonly uncaught: string[] = [];
+
   constructor(
     readonly page: Page,
     readonly url: string,
-  ) {}
+  ) {
+    page.on('pageerror', ({ message, stack }) => this.uncaught.push(stack || message));
+  }
 
   button(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });

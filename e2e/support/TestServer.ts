@@ -10,11 +10,13 @@ export class TestServer {
   private running;
   readonly dataDir = path.join(this.folder, 'data');
   clockAheadMs = 0;
+  sentryDsn?: string;
   url = '';
 
   async start() {
     this.running = await startServer({
       dataDir: this.dataDir,
+      sentryDsn: this.sentryDsn,
       port: this.url ? Number(new URL(this.url).port) : 0,
       webRoot: path.join(__dirname, '../../dist/web'),
       now: () => new Date(Date.now() + this.clockAheadMs),

@@ -26,10 +26,9 @@ export const test = base.extend<{
   },
   clinic: async ({ server }, provide) => provide(await SampleClinic.create(server.url)),
   app: async ({ server, page }, provide) => {
-    const uncaught = [];
-    page.on('pageerror', (error) => uncaught.push(error.stack));
-    await provide(new App(page, server.url));
-    expect(uncaught).toEqual([]);
+    const app = new App(page, server.url);
+    await provide(app);
+    expect(app.uncaught).toEqual([]);
   },
   secondApp: async ({ server, browser }, provide) => {
     const context = await browser.newContext();

@@ -1,3 +1,5 @@
+import { APP_SETTINGS_PATH, appSettingsSchema } from '@clinic/core';
+
 import type { Host } from './host';
 
 const RELOAD_GRACE_MS = 500;
@@ -7,6 +9,12 @@ export const host: Host = {
   serverIsChoosable: false,
   // `claim` admits only secure contexts, which leaves plain HTTP to this machine alone.
   allowsPlainHttp: true,
+
+  // Started offline, the app reports nothing until its next start.
+  sentryDsn: () =>
+    fetch(APP_SETTINGS_PATH)
+      .then(async (reply) => appSettingsSchema.parse(await reply.json()).sentryDsn)
+      .catch(() => undefined),
 
   claim: (onProblem) =>
     new Promise((resolve) => {

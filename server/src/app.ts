@@ -1,6 +1,6 @@
 import { isIPv6, type AddressInfo } from 'node:net';
 
-import { MINUTE_MS, SECOND_MS } from '@clinic/core';
+import { MINUTE_MS, SECOND_MS, type AppSettings } from '@clinic/core';
 import helmet from '@fastify/helmet';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 
@@ -10,7 +10,7 @@ import { OperatorError, codeOf } from './errors';
 import { scheduleHousekeeping } from './housekeeping';
 import { noSuchAddress, replyWithError } from './http/errorReplies';
 import { logRequest, loggerFor, type LogOptions } from './http/logging';
-import { SECURITY_HEADERS } from './http/securityHeaders';
+import { securityHeaders } from './http/securityHeaders';
 import { validateWithZod } from './http/validation';
 import { webRoutes } from './webApp/routes';
 
@@ -30,7 +30,7 @@ export type HttpOptions = LogOptions & {
   /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. */
   trustProxy?: string[];
 };
-export type ServeOptions = { host?: string; port?: number; webRoot?: string };
+export type ServeOptions = { host?: string; port?: number; webRoot?: string } & AppSettings;
 export type RunningServer = { url: string; close: () => Promise<void> };
 
 export function createApp({ trustProxy, ...logging }: HttpOptions = {}): FastifyInstance {
@@ -59,7 +59,7 @@ export function createApp({ trustProxy, ...logging }: HttpOptions = {}): Fastify
 export async function serve(
   app: FastifyInstance,
   context: Context,
-  { host = '127.0.0.1', port = 0, webRoot }: ServeOptions,
+  { host = '127.0.0.1', port = 0, webRoot, sentryDsn }: ServeOptions,
 ): Promise<RunningServer> {
   async function close() {
     const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
@@ -67,9 +67,9 @@ export async function serve(
   }
 
   try {
-    await app.register(helmet, SECURITY_HEADERS);
+    await app.register(helmet, securityHeaders(sentryDsn));
     await app.register(apiRoutes, { context });
-    if (webRoot) await app.register(webRoutes, { webRoot });
+    if (webRoot) await app.register(webRoutes, { webRoot, sentryDsn });
     await scheduleHousekeeping(app, context);
     await app.listen({ host, port });
   } catch (error) {

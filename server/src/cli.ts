@@ -22,6 +22,7 @@ Settings, from the environment:
   S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION
                 an S3-compatible store, in place of media on disk
   TRUST_PROXY   the reverse proxy's address, such as loopback
+  SENTRY_DSN    where the browser app sends crash reports; default nowhere
   LOG_LEVEL     default warn; info logs every request`;
 
 const AFTER_RESTORE = 'Sign in again on every device, so that each sends what the backup lacks.';

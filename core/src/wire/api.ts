@@ -128,3 +128,8 @@ export const mediaKeysSchema = z.object({
   keys: z.array(mediaKeyField).max(LIMITS.mediaKeysPerCheck),
 });
 export type MediaKeys = z.infer<typeof mediaKeysSchema>;
+
+/** The browser app is built once for every server, so its server tells it these. */
+export const APP_SETTINGS_PATH = '/app-settings.json';
+export const appSettingsSchema = z.object({ sentryDsn: z.string().optional() });
+export type AppSettings = z.infer<typeof appSettingsSchema>;

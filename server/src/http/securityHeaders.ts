@@ -4,7 +4,7 @@ const SELF = "'self'";
 const NONE = "'none'";
 
 /** There is no `upgrade-insecure-requests`: over HTTP the page must load, to ask for HTTPS. */
-export const SECURITY_HEADERS: FastifyHelmetOptions = {
+export const securityHeaders = (sentryDsn?: string): FastifyHelmetOptions => ({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -13,7 +13,7 @@ export const SECURITY_HEADERS: FastifyHelmetOptions = {
       styleSrc: [SELF, "'unsafe-inline'"],
       imgSrc: [SELF, 'blob:', 'data:'],
       fontSrc: [SELF, 'data:'],
-      connectSrc: [SELF, 'blob:', 'data:'],
+      connectSrc: [SELF, 'blob:', 'data:', ...(sentryDsn ? [new URL(sentryDsn).origin] : [])],
       mediaSrc: ['blob:'],
       objectSrc: [NONE],
       baseUri: [NONE],
@@ -23,4 +23,4 @@ export const SECURITY_HEADERS: FastifyHelmetOptions = {
   },
   // A clinic's other sites are not this server's to decide for.
   strictTransportSecurity: { includeSubDomains: false },
-};
+});

@@ -29,6 +29,9 @@ const servingSchema = z.object({
       error: 'must list the proxies’ addresses or ranges, like loopback or 10.0.0.0/8.',
     })
     .optional(),
+  SENTRY_DSN: z
+    .url({ protocol: /^https?$/, error: 'must be the DSN of a Sentry project.' })
+    .optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}.`).default('warn'),
 });
 
@@ -76,7 +79,7 @@ export function storageSettings(environment: Environment): StorageOptions {
 }
 
 export function serverSettings(environment: Environment): ServerOptions {
-  const { PORT, HOST, TRUST_PROXY, LOG_LEVEL } = read(servingSchema, environment);
+  const { PORT, HOST, TRUST_PROXY, LOG_LEVEL, SENTRY_DSN } = read(servingSchema, environment);
   const serving = { port: PORT, host: HOST, trustProxy: TRUST_PROXY, logLevel: LOG_LEVEL };
-  return { ...storageSettings(environment), ...serving };
+  return { ...storageSettings(environment), ...serving, sentryDsn: SENTRY_DSN };
 }
