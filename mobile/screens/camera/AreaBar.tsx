@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -21,6 +21,30 @@ const FadingEdge = () => (
     style={{ width: 28, marginLeft: -28, alignSelf: 'stretch' }}
   />
 );
+
+type PlacedChipProps = {
+  ref: Ref<View>;
+  area: string;
+  current: boolean;
+  taken: boolean;
+  disabled: boolean;
+  onChoose: (area: string) => void;
+};
+
+// A clinic may have dozens of chips, and a tap changes only two.
+const PlacedChip = memo(function PlacedChip({
+  ref,
+  area,
+  taken,
+  onChoose,
+  ...state
+}: PlacedChipProps) {
+  return (
+    <View className="shrink" collapsable={false} ref={ref}>
+      <Chip done={taken} label={area} night onPress={() => onChoose(area)} {...state} />
+    </View>
+  );
+});
 
 type AreaBarProps = { choice: AreaChoice; wrapped: boolean; locked: boolean };
 
@@ -56,21 +80,15 @@ export function AreaBar({ choice, wrapped, locked }: AreaBarProps) {
           role="radiogroup"
         >
           {chips.map((chip) => (
-            <View
-              collapsable={false}
+            <PlacedChip
+              area={chip.area}
+              current={chip === current && !naming}
+              disabled={locked && chip !== current}
               key={chip.key}
+              onChoose={choose}
               ref={chip === current ? currentChip : null}
-              className="shrink"
-            >
-              <Chip
-                current={chip === current && !naming}
-                disabled={locked && chip !== current}
-                done={chip.taken}
-                label={chip.area}
-                night
-                onPress={() => choose(chip.area)}
-              />
-            </View>
+              taken={chip.taken}
+            />
           ))}
         </View>
       </ScrollView>

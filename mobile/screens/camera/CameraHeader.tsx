@@ -1,4 +1,5 @@
 import { consentStanding, formatDate } from '@clinic/core';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '@/components/Button';
@@ -13,7 +14,11 @@ import type { OpenChart } from '../shared/WithChart';
 type CameraHeaderProps = { chart: OpenChart; canFinish: boolean; onDone: () => void };
 
 /** Who is being photographed. It never leaves the screen. */
-export function CameraHeader({ chart, canFinish, onDone }: CameraHeaderProps) {
+export const CameraHeader = memo(function CameraHeader({
+  chart,
+  canFinish,
+  onDone,
+}: CameraHeaderProps) {
   const navigation = useStaffNavigation();
   return (
     <View className="px-3 pb-1.5 pt-1.5">
@@ -37,4 +42,4 @@ export function CameraHeader({ chart, canFinish, onDone }: CameraHeaderProps) {
       </View>
     </View>
   );
-}
+});

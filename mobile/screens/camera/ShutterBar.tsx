@@ -36,7 +36,7 @@ const LAYOUT = 'min-h-23 w-full max-w-column flex-row items-center self-center p
 
 /** Retake and Accept never lie where the shutter does, so a double tap can't press the next step. */
 export function ShutterBar({ shooting, chips, ready, onShutter }: ShutterBarProps) {
-  const { shot, busy } = shooting;
+  const { shot, capturing } = shooting;
   if (shot) {
     const forward = isSideways(shot)
       ? ({ label: 'Rotate', look: 'filled', onPress: shooting.rotate } as const)
@@ -45,7 +45,7 @@ export function ShutterBar({ shooting, chips, ready, onShutter }: ShutterBarProp
       <View className={LAYOUT}>
         <Button className="grow" label="Retake" look="night" onPress={shooting.retake} />
         <View className="w-20 shrink" />
-        <Button aria-busy={busy} className="grow" {...forward} />
+        <Button className="grow" {...forward} />
       </View>
     );
   }
@@ -53,14 +53,14 @@ export function ShutterBar({ shooting, chips, ready, onShutter }: ShutterBarProp
     <View className={LAYOUT}>
       <View className="flex-1" />
       <Tappable
-        aria-busy={busy}
+        aria-busy={capturing}
         aria-label="Take photo"
         className="size-19 rounded-full border-4 border-white p-1"
         disabled={!ready}
         onPress={onShutter}
       >
         <View className="flex-1 items-center justify-center rounded-full bg-white">
-          {busy && <ActivityIndicator aria-hidden color={colors.muted} />}
+          {capturing && <ActivityIndicator aria-hidden color={colors.muted} />}
         </View>
       </Tappable>
       <View className="flex-1 pl-2">

@@ -61,7 +61,7 @@ export function Studio({ chart, onDone }: { chart: OpenChart; onDone: () => void
     },
   });
   const { shot } = shooting;
-  const locked = !!shot || shooting.busy;
+  const locked = !!shot || shooting.capturing;
 
   function pressShutter() {
     const area = choice.settle();

@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { adjustable } from '@/components/adjustable';
@@ -31,8 +32,13 @@ const Tool = ({ label, icons, on, toggle, disabled }: ToolProps) => (
   </Tappable>
 );
 
-function OpacitySlider({ ghost, disabled }: { ghost: Ghost; disabled: boolean }) {
-  const { opacity, setOpacity } = ghost;
+type OpacitySliderProps = Pick<Ghost, 'opacity' | 'setOpacity'> & { disabled: boolean };
+
+const OpacitySlider = memo(function OpacitySlider({
+  opacity,
+  setOpacity,
+  disabled,
+}: OpacitySliderProps) {
   return (
     <View
       {...adjustable({
@@ -63,7 +69,7 @@ function OpacitySlider({ ghost, disabled }: { ghost: Ghost; disabled: boolean })
       <Text className="min-w-8 text-right" tone="pale" variant="footnote">{`${opacity}%`}</Text>
     </View>
   );
-}
+});
 
 type ToolBarProps = { ghost: Ghost; grid: Toggle; flash: Toggle; locked: boolean };
 
@@ -78,7 +84,7 @@ export function ToolBar({ ghost, grid, flash, locked }: ToolBarProps) {
         on={!ghost.hidden}
         toggle={ghost.toggle}
       />
-      <OpacitySlider disabled={noGhost} ghost={ghost} />
+      <OpacitySlider disabled={noGhost} opacity={ghost.opacity} setOpacity={ghost.setOpacity} />
       <Tool disabled={locked} icons={['grid', 'grid-outline']} label="Grid" {...grid} />
       <Tool disabled={locked} icons={['flash', 'flash-off-outline']} label="Flash" {...flash} />
     </View>

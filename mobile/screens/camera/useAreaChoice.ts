@@ -1,5 +1,5 @@
 import { BUILT_IN_AREAS, areaField, areaKey, chipFor, nextDueChip } from '@clinic/core';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useAreaChips } from '@/hooks/photos';
 
@@ -16,10 +16,10 @@ export function useAreaChoice({ patient, photos }: OpenChart) {
   const [naming, setNaming] = useState<Naming | null>(null);
   const current = chipFor(area, saved);
 
-  function choose(name: string) {
+  const choose = useCallback((name: string) => {
     setArea(name);
     setNaming(null);
-  }
+  }, []);
 
   return {
     chips: saved.includes(current) ? saved : [...saved, current],

@@ -2,7 +2,7 @@ import { ghostOf, nextDueChip, type GhostChoice } from '@clinic/core';
 import { useQueries } from '@tanstack/react-query';
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { mediaUriQuery } from '@/hooks/media';
 import { usePhotoFile } from '@/hooks/photos';
@@ -18,6 +18,10 @@ export function useGhost({ chips, current, naming }: AreaChoice) {
   const [choice, setChoice] = useState<GhostChoice>('latest');
   const [opacity, setOpacity] = useState<number>(GHOST_OPACITY.initial);
   const [hidden, setHidden] = useState(false);
+  const showAt = useCallback((chosen: number) => {
+    setOpacity(chosen);
+    setHidden(false);
+  }, []);
 
   const photo = naming ? undefined : ghostOf(current, choice);
   const file = usePhotoFile(photo);
@@ -37,10 +41,7 @@ export function useGhost({ chips, current, naming }: AreaChoice) {
     canSwitch: current.photos.length > 1,
     switchPhoto: () => setChoice(choice === 'latest' ? 'first' : 'latest'),
     opacity,
-    setOpacity: (chosen: number) => {
-      setOpacity(chosen);
-      setHidden(false);
-    },
+    setOpacity: showAt,
     hidden,
     toggle: () => setHidden(!hidden),
   };

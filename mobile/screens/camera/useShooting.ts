@@ -12,6 +12,7 @@ type Events = { onSaved: (shot: Shot) => void; onCaptureFailed: () => void };
 /** Shutter, review and accept, one step at a time. It owns the shot's temporary files. */
 export function useShooting({ onSaved, onCaptureFailed }: Events) {
   const [shot, setShot] = useState<Shot | null>(null);
+  const [capturing, setCapturing] = useState(false);
   const held = useRef<{ shot: Shot | null; open: boolean }>({ shot: null, open: false });
   useEffect(() => {
     const holder = held.current;
@@ -40,17 +41,20 @@ export function useShooting({ onSaved, onCaptureFailed }: Events) {
 
   return {
     shot,
-    busy: step.busy,
+    capturing,
     error: step.error,
     take: (lens: Lens, aim: Aim) =>
       step.run(async () => {
         if (held.current.shot) return;
         haptics.tap();
+        setCapturing(true);
         try {
           review(await takeShot(requireActor().workspace, lens, aim));
         } catch (error) {
           onCaptureFailed();
           throw error;
+        } finally {
+          setCapturing(false);
         }
       }),
     rotate: () =>

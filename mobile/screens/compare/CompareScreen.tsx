@@ -1,4 +1,5 @@
 import { groupByArea, usablePhotos, type AreaPhotos } from '@clinic/core';
+import sortBy from 'lodash/sortBy';
 import { useMemo, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -55,12 +56,12 @@ function NothingToCompare({ patientId, area }: { patientId: string; area?: strin
 }
 
 function Comparison({ chart: { patient, photos } }: { chart: OpenChart }) {
-  const areas = useMemo(() => groupByArea(usablePhotos(photos)), [photos]);
+  const areas = useMemo(
+    () => sortBy(groupByArea(usablePhotos(photos)), (area) => area.photos.length < 2),
+    [photos],
+  );
   const [chosenKey, setChosenKey] = useState<string>();
-  const current =
-    areas.find(({ key }) => key === chosenKey) ??
-    areas.find((area) => area.photos.length > 1) ??
-    areas[0];
+  const current = areas.find(({ key }) => key === chosenKey) ?? areas[0];
   const pair = usePair(current?.photos ?? []);
   const alignment = usePairAlignment(pair?.earlier, pair?.later);
   const [view, setView] = useState({ sideBySide: false, aligned: true });
