@@ -49,8 +49,7 @@ export class App {
     await this.tap('Sign in');
   }
 
-  /** From a fresh install to the subscription gate of a new clinic. */
-  async createClinic(email = OWNER.email) {
+  async createAccount(email = OWNER.email) {
     await this.page.goto(this.url);
     await this.tap('Set up a new clinic');
     await this.fill({
@@ -58,7 +57,13 @@ export class App {
       Password: OWNER.password,
       'Repeat password': OWNER.password,
     });
-    await this.tap('Create account', 'Country: Choose');
+    await this.tap('Create account');
+  }
+
+  /** From a fresh install to the subscription gate of a new clinic. */
+  async createClinic(email?: string) {
+    await this.createAccount(email);
+    await this.tap('Country: Choose');
     await this.fill({ 'Search countries': 'uk' });
     await this.tap('United Kingdom');
     await this.fill({

@@ -9,12 +9,15 @@ import { SyncLine } from '../shared/SyncLine';
 import { SignInScreen } from '../signIn/SignInScreen';
 import { ForgotPinScreen } from './ForgotPinScreen';
 import { UnlockPanel } from './UnlockPanel';
+import { useWhenLeftAlone } from './useWhenLeftAlone';
 
 export function LockScreen() {
   const clinic = useClinic();
   const [detour, setDetour] = useState<'signIn' | { forgotten: Staff } | null>(null);
   const back = () => setDetour(null);
   const signIn = () => setDetour('signIn');
+
+  useWhenLeftAlone(back);
 
   if (detour === 'signIn') return <SignInScreen onClose={back} sameClinicOnly />;
   if (detour) return <ForgotPinScreen onClose={back} person={detour.forgotten} />;
