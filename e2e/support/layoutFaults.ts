@@ -43,7 +43,10 @@ export const clippedText = (page: Page) =>
     const clipped = new Set();
     const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
     for (let node = texts.nextNode(); node; node = texts.nextNode()) {
-      if (!node.parentElement.checkVisibility() || node.parentElement.closest('[aria-hidden=true]'))
+      if (
+        !node.parentElement.checkVisibility() ||
+        node.parentElement.closest('[aria-hidden=true], [aria-disabled=true]')
+      )
         continue;
       for (const { 0: word, index } of node.textContent.matchAll(/\S+/g)) {
         const range = new Range();

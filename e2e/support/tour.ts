@@ -4,7 +4,7 @@ import { OWNER } from '../../demo/SampleClinic';
 import type { App } from './App';
 import { ghost, openCamera } from './camera';
 import { chooseTemplate, drawStroke, openForm } from './consent';
-import { Exports } from './exports';
+import { Exporter } from './exports';
 
 /** A button's name, or anything else to do. */
 type Step = string | RegExp | ((app: App) => Promise<unknown>);
@@ -17,7 +17,7 @@ const priya: Step = async (app) => {
 const tab = (name: string) => (app: App) => app.tab(name);
 const type = (values: Record<string, string>) => (app: App) => app.fill(values);
 const see = (text: string | RegExp) => (app: App) => expect(app.text(text).first()).toBeVisible();
-const exportFor = (purpose) => (app: App) => new Exports(app).selectAllFor(purpose);
+const exportFor = (purpose) => (app: App) => new Exporter(app).selectAllFor(purpose);
 const settings: Step = (app) => app.openSettings();
 const form: Step = (app) => openForm(app);
 const lockFor = (name: string): Step[] => [
@@ -90,7 +90,7 @@ export const TOURS: Record<string, Record<string, Step[]>> = {
           .first()
           .click(),
     ],
-    'export result': [maya, exportFor('Send to patient'), (app) => new Exports(app).export()],
+    'export result': [maya, exportFor('Send to patient'), (app) => new Exporter(app).export()],
     'hand-over': [maya, 'Collect consent', (app) => chooseTemplate(app)],
     'consent form': [maya, form],
     'form with errors': [maya, form, 'Submit', see('Still needed')],

@@ -7,3 +7,8 @@
   display: flex !important;
   visibility: hidden;
 }
+
+/* Tailwind's reset would replace the colour that each field asks for with a paler one. */
+input::placeholder {
+  color: var(--placeholderTextColor);
+}
