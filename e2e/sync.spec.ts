@@ -2,7 +2,7 @@ import { DAY_MS } from '@clinic/core';
 
 import { areaChip, ghost, openCamera, takeVisit } from './support/camera';
 import { withdrawConsent } from './support/consent';
-import { Exports } from './support/exports';
+import { Exporter } from './support/exports';
 import { NURSE, expect, test } from './support/test';
 
 const tag = '@sync';
@@ -14,7 +14,7 @@ async function consentedPatient(clinic) {
 }
 
 async function expectExportWithdrawn(device) {
-  const exports = new Exports(device);
+  const exports = new Exporter(device);
   await device.openPatient();
   await exports.selectAllFor('Marketing');
   await exports.expectAllBlocked('Consent withdrawn', 1);

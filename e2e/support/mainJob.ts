@@ -4,11 +4,11 @@ import sharp from 'sharp';
 import type { App } from './App';
 import { areaChip, ghost, openCamera, takePhoto, takeVisit } from './camera';
 import { collectConsent } from './consent';
-import { Exports } from './exports';
+import { Exporter } from './exports';
 
 /** A new user's first half hour, through the screens alone. It ends on the export's result. */
 export async function doTheMainJob(app: App) {
-  const exports = new Exports(app);
+  const exports = new Exporter(app);
   await app.createClinic();
   await app.tap('Start 14-day trial');
   await app.addPatient();
