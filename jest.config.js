@@ -16,7 +16,10 @@ const onPhone = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { root: `${__dirname}/mobile`, caller: { name: 'metro', bundler: 'metro', platform } },
+      {
+        root: `${__dirname}/mobile`,
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
+      },
     ],
   },
   transformIgnorePatterns: [

@@ -149,15 +149,15 @@ export class SampleClinic {
     const visit = await this.add('visit', this.build.visit(patient, new Date(start).toISOString()));
     const photos: Photo[] = [];
     for (const { area, jpeg: given, ...fields } of shots) {
-      const jpeg = given ?? (await drawPortrait());
-      const { width, height } = await sharp(jpeg).metadata();
+      const jpeg = given === undefined ? await drawPortrait() : given;
+      const { width, height } = jpeg ? await sharp(jpeg).metadata() : this.build.photo(visit, area);
       const capturedAt = new Date(start + photos.length).toISOString();
       const photo = await this.add(
         'photo',
         this.build.photo(visit, area, { width, height, capturedAt, ...fields }),
       );
       photos.push(photo);
-      if (given === null) continue;
+      if (!jpeg) continue;
       await this.upload(photo.mediaKey, jpeg);
       await this.upload(
         photo.thumbKey,

@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Keyboard, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { OverlayHost } from '@/components/Overlay';
 import { Page } from '@/components/Screen';
 import { Hero } from '@/components/States';
 import { ToastHost } from '@/components/Toasts';
+import { keepChartsCurrent } from '@/hooks/patients';
 import { createQueryClient } from '@/hooks/queryClient';
 import { SessionContext } from '@/hooks/session';
 import { GateScreen } from '@/screens/gate/GateScreen';
@@ -46,6 +47,9 @@ const CrashedScreen = ({ resetErrorBoundary }: FallbackProps) => (
 /** Dialogs, toasts, cached queries and the keyboard all belong to one state, and end with it. */
 function StateScreens({ state }: { state: keyof typeof SCREENS }) {
   const [queryClient] = useState(createQueryClient);
+  const workspace = use(SessionContext)?.workspace;
+  useEffect(() => workspace && keepChartsCurrent(workspace, queryClient), [workspace, queryClient]);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   useEffect(() => () => Keyboard.dismiss(), []);
   const Screens = SCREENS[state];
   return (

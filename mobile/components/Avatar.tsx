@@ -1,5 +1,4 @@
-import { LinearGradient } from 'expo-linear-gradient';
-
+import { VerticalGradient } from '@/platform/VerticalGradient';
 import { colors } from '@/theme/tokens';
 
 import { Text } from './Text';
@@ -13,7 +12,7 @@ function initialsOf(name: string): string {
 
 export function Avatar({ name, size }: { name: string; size: number }) {
   return (
-    <LinearGradient
+    <VerticalGradient
       aria-hidden
       colors={GRADIENT}
       style={{
@@ -32,6 +31,6 @@ export function Avatar({ name, size }: { name: string; size: number }) {
       >
         {initialsOf(name)}
       </Text>
-    </LinearGradient>
+    </VerticalGradient>
   );
 }

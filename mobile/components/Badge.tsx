@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { View } from 'react-native';
 
 import { Text } from './Text';
 
@@ -15,9 +14,12 @@ export const TINTS = {
 export type BadgeProps = { label: string; tone: keyof typeof TINTS };
 
 export const Badge = ({ label, tone }: BadgeProps) => (
-  <View className={clsx('shrink rounded-xl px-2 py-0.5', TINTS[tone])}>
-    <Text strong tone={tone} variant="caption">
-      {label}
-    </Text>
-  </View>
+  <Text
+    className={clsx('shrink overflow-hidden rounded-[10px] px-2 py-0.5', TINTS[tone])}
+    strong
+    tone={tone}
+    variant="caption"
+  >
+    {label}
+  </Text>
 );

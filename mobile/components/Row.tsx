@@ -29,7 +29,7 @@ export function Row({ title, detail, tone, leading, trailing, onPress, ...props 
           {title}
         </Text>
         {detail ? (
-          <Text className="text-left" tone="muted" variant="footnote">
+          <Text className="text-left" tone={tone === 'white' ? 'pale' : 'muted'} variant="footnote">
             {detail}
           </Text>
         ) : null}
@@ -69,7 +69,7 @@ const SwitchTrack = ({ on }: { on: boolean }) => (
   </View>
 );
 
-type ChoiceRowProps = Pick<RowProps, 'title' | 'detail' | 'disabled'> & {
+type ChoiceRowProps = Pick<RowProps, 'title' | 'detail' | 'tone' | 'disabled'> & {
   kind: 'checkbox' | 'radio' | 'switch';
   checked: boolean;
   onPress: () => void;

@@ -69,7 +69,7 @@ export function Header({ title, oneLine, onBack, left, right, night }: HeaderPro
         {title ? (
           <Text
             className="text-center"
-            numberOfLines={oneLine ? 1 : undefined}
+            numberOfLines={oneLine ? 1 : 3}
             role="heading"
             tone={night ? 'white' : 'black'}
             variant="headline"

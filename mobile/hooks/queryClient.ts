@@ -1,8 +1,12 @@
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { SECOND_MS } from '@clinic/core';
+import { MutationCache, QueryCache, QueryClient, notifyManager } from '@tanstack/react-query';
 
 import { reportError } from '@/services/crashReports';
 import { isProblem } from '@/services/errors';
 import { dispatchAccess } from '@/stores/access';
+
+// By default each result waits for a timer of its own, and so gets a render of its own.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 function onError(error: unknown) {
   if (isProblem(error, 'reauth_required')) dispatchAccess({ type: 'grantRefused' });
@@ -18,7 +22,7 @@ export const createQueryClient = () =>
       queries: {
         networkMode: 'always',
         staleTime: Infinity,
-        gcTime: 0,
+        gcTime: 10 * SECOND_MS,
         retry: false,
         structuralSharing: false,
       },

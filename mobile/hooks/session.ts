@@ -1,7 +1,9 @@
-import { createContext, use, useMemo, useSyncExternalStore } from 'react';
+import { createContext, use, useMemo } from 'react';
 
 import type { Snapshot } from '@/services/local/LocalRecords';
 import type { Session } from '@/stores/session';
+
+import { useWhileShown } from './useWhileShown';
 
 export const SessionContext = createContext<Session | null>(null);
 
@@ -16,7 +18,7 @@ export const useWorkspace = () => useSession().workspace;
 /** A part of the local data that is held in memory. `select` must not build a new object. */
 export function useSnapshot<T>(select: (snapshot: Snapshot) => T): T {
   const { records } = useWorkspace();
-  return useSyncExternalStore(records.subscribe, () => select(records.snapshot));
+  return useWhileShown(records.subscribe, () => select(records.snapshot));
 }
 
 /** The trusted time, moving in steps of about ten seconds. For display: actions ask the clock. */

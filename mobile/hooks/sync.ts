@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
 import { syncStatus } from '@/services/sync/status';
 
 import { useSession, useSnapshot } from './session';
+import { useWhileShown } from './useWhileShown';
 
 export const useQueueItems = () => useSnapshot(({ queue }) => queue.items);
 
@@ -12,11 +12,15 @@ export const useSyncedAt = () => useSnapshot(({ state }) => state.syncedAt);
 
 export const useSignInRefused = () => useSnapshot(({ state }) => state.signIn?.refused ?? false);
 
-export const useSyncProgress = () =>
-  useStore(useSession().sync.activity, ({ progress }) => progress);
+function useSyncActivity() {
+  const { subscribe, getState } = useSession().sync.activity;
+  return useWhileShown(subscribe, getState);
+}
+
+export const useSyncProgress = () => useSyncActivity().progress;
 
 export function useSyncStatus() {
-  const activity = useStore(useSession().sync.activity);
+  const activity = useSyncActivity();
   const items = useQueueItems();
   const refused = useSignInRefused();
   return useMemo(() => syncStatus(items, refused, activity), [items, refused, activity]);

@@ -5,7 +5,8 @@
 /* In a browser, a covered screen has no size, so its lists find that every row fits and mount them all. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  pointer-events: none;
 }
 
 /* Tailwind's reset would replace the colour that each field asks for with a paler one. */

@@ -1,3 +1,4 @@
+import { markAgainst, type PhotoReason } from '../photos';
 import type { ExportLog, Photo, Takedown } from '../records/chartRecords';
 import { compareText } from '../text';
 import { consentFor, type BlockReason, type ConsentRecords } from './consentState';
@@ -10,8 +11,7 @@ export type ExportRecords = ConsentRecords & {
 
 export const AFTER_WITHDRAWAL = 'Exported after a withdrawal';
 
-export type TakedownReason =
-  BlockReason | typeof AFTER_WITHDRAWAL | 'Taken in error' | 'Never for marketing';
+export type TakedownReason = BlockReason | typeof AFTER_WITHDRAWAL | PhotoReason;
 
 /** The photos of one export that may no longer be used, and that nobody has ticked off. */
 export type OpenTakedown = { exportLog: ExportLog; photoIds: string[]; reasons: TakedownReason[] };
@@ -30,11 +30,6 @@ export function followedWithdrawal(
   );
 }
 
-function reasonInPhoto(photo: Photo | undefined, { purpose }: ExportLog): TakedownReason | null {
-  if (photo?.takenInError) return 'Taken in error';
-  return photo?.neverForMarketing && purpose === 'marketing' ? 'Never for marketing' : null;
-}
-
 function reasonInConsent(log: ExportLog, records: ConsentRecords, now: Date) {
   // Signing again doesn't make good an export that had no consent when it left.
   if (followedWithdrawal(log, records)) return AFTER_WITHDRAWAL;
@@ -51,7 +46,7 @@ export function openTakedowns(records: ExportRecords, now: Date): OpenTakedown[]
       records.takedowns.flatMap((done) => (done.exportLogId === exportLog.id ? done.photoIds : [])),
     );
     const forAll: TakedownReason | null = reasonInConsent(exportLog, records, now);
-    const forOne = (photoId: string) => reasonInPhoto(photos.get(photoId), exportLog);
+    const forOne = (photoId: string) => markAgainst(photos.get(photoId), exportLog.purpose);
 
     const photoIds = exportLog.photoIds.filter(
       (id) => !tickedOff.has(id) && (forAll ?? forOne(id)),

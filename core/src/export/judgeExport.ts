@@ -4,14 +4,10 @@ import {
   type ConsentDecision,
   type ConsentRecords,
 } from '../consent';
+import { markAgainst, type PhotoReason } from '../photos';
 import type { Photo, Purpose } from '../records/chartRecords';
 
-export const PHOTO_REASONS = {
-  takenInError: 'Taken in error',
-  neverForMarketing: 'Never for marketing',
-} as const;
-
-export type ExportBlock = BlockReason | (typeof PHOTO_REASONS)[keyof typeof PHOTO_REASONS];
+export type ExportBlock = BlockReason | PhotoReason;
 
 export type ExportVerdict = {
   consent: ConsentDecision;
@@ -19,13 +15,6 @@ export type ExportVerdict = {
   /** Why each of the others may not leave, by photo id. */
   blocked: Map<string, ExportBlock>;
 };
-
-function markAgainst(photo: Photo, purpose: Purpose): ExportBlock | null {
-  if (photo.takenInError) return PHOTO_REASONS.takenInError;
-  return purpose === 'marketing' && photo.neverForMarketing
-    ? PHOTO_REASONS.neverForMarketing
-    : null;
-}
 
 /** Which of one patient's photos may leave. Consent decides, and a photo's marks only restrict. */
 export function judgeExport(

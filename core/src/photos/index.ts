@@ -3,3 +3,4 @@ export * from './areas';
 export * from './chips';
 export * from './frame';
 export * from './level';
+export * from './marks';

@@ -1,9 +1,9 @@
 import { openTakedowns, type Consent, type OpenTakedown, type Visit } from '@clinic/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { LongList, type LongListRef } from '@/components/LongList';
 import { Column, Header, Screen } from '@/components/Screen';
 import { Hero } from '@/components/States';
 import { TabStrip } from '@/components/TabStrip';
@@ -28,7 +28,9 @@ type FixedKind = 'summary' | 'tabs' | 'noPhotos';
 type Line = VisitLine | ConsentLine | { kind: FixedKind; key: string };
 
 const fixedLine = (kind: FixedKind): Line => ({ kind, key: kind });
-const TABS_INDEX = 1;
+
+/** Roughly, over the summary and the lines that follow it. */
+const LINE_HEIGHT = 145;
 
 /** Past this, the name under the avatar has scrolled away and the header takes it over. */
 const NAME_BOTTOM = 140;
@@ -40,12 +42,14 @@ function PatientPage({
 }: StaffScreenProps<'Patient'> & { chart: OpenChart }) {
   const { patientId, tab = 'Photos' } = route.params;
   const { visits, photos, exportLogs } = chart;
-  const perLine = useWindowDimensions().width >= sizes.column ? 4 : 3;
-  const [scrolledPastName, setScrolledPastName] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const perLine = width >= sizes.column ? 4 : 3;
+  const [scrolledPast, setScrolledPast] = useState<'name' | 'tabs' | null>(null);
   const [notedVisit, setNotedVisit] = useState<Visit | null>(null);
   const [withdrawing, setWithdrawing] = useState<Consent | null>(null);
   const [tickingOff, setTickingOff] = useState<OpenTakedown | null>(null);
-  const list = useRef<FlashListRef<Line>>(null);
+  const list = useRef<LongListRef>(null);
+  const summaryHeight = useRef(0);
 
   const now = useNow();
   const takedowns = useMemo(() => openTakedowns(chart, now), [chart, now]);
@@ -64,33 +68,32 @@ function PatientPage({
 
   function showTakedowns() {
     navigation.setParams({ tab: 'Consent' });
-    // A frame later, the tab's lines are there to scroll to.
-    requestAnimationFrame(
-      () => void list.current?.scrollToIndex({ index: TABS_INDEX, animated: true }),
-    );
+    list.current?.scrollToOffset(summaryHeight.current);
   }
+
+  const tabStrip = (
+    <TabStrip
+      current={tab}
+      onChoose={(chosen) => navigation.setParams({ tab: chosen })}
+      tabs={PATIENT_TABS}
+    />
+  );
 
   function drawLine(line: Line) {
     switch (line.kind) {
       case 'summary':
         return (
-          <>
+          <View onLayout={({ nativeEvent }) => (summaryHeight.current = nativeEvent.layout.height)}>
             <ConsentNotices
               chart={chart}
               onShowTakedowns={showTakedowns}
               takedownCount={takedowns.length}
             />
             <PatientSummary chart={chart} />
-          </>
+          </View>
         );
       case 'tabs':
-        return (
-          <TabStrip
-            current={tab}
-            onChoose={(chosen) => navigation.setParams({ tab: chosen })}
-            tabs={PATIENT_TABS}
-          />
-        );
+        return tabStrip;
       case 'visit':
         return <VisitHeading onEditNote={setNotedVisit} visit={line.visit} />;
       case 'photos':
@@ -135,22 +138,23 @@ function PatientPage({
             small
           />
         }
-        title={scrolledPastName ? fullName(chart.patient) : undefined}
+        title={scrolledPast ? fullName(chart.patient) : undefined}
       />
       <Column className="flex-1">
-        <FlashList
-          contentContainerStyle={{ paddingBottom: 24 }}
-          data={lines}
+        <LongList
+          draw={drawLine}
           getItemType={({ kind }) => kind}
+          items={lines}
           keyExtractor={({ key }) => key}
-          maintainVisibleContentPosition={{ disabled: true }}
-          onScroll={({ nativeEvent }) =>
-            setScrolledPastName(nativeEvent.contentOffset.y > NAME_BOTTOM)
+          onScroll={(offset) =>
+            setScrolledPast(
+              offset > summaryHeight.current ? 'tabs' : offset > NAME_BOTTOM ? 'name' : null,
+            )
           }
           ref={list}
-          renderItem={({ item }) => drawLine(item)}
-          stickyHeaderIndices={[TABS_INDEX]}
+          screenful={Math.ceil(height / LINE_HEIGHT)}
         />
+        {scrolledPast === 'tabs' && <View className="absolute inset-x-0 top-0">{tabStrip}</View>}
       </Column>
       {notedVisit && <VisitNoteDialog onClose={() => setNotedVisit(null)} visit={notedVisit} />}
       {withdrawing && <WithdrawDialog consent={withdrawing} onClose={() => setWithdrawing(null)} />}

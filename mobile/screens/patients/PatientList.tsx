@@ -1,12 +1,13 @@
 import { formatDate } from '@clinic/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { clsx } from 'clsx';
-import { memo, useCallback, useEffect, useMemo, useRef, type ComponentType } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback, useMemo, useRef, type ReactNode } from 'react';
+import { View, useWindowDimensions } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
+import { LongList, type LongListRef } from '@/components/LongList';
 import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
+import { usePreloadChart } from '@/hooks/patients';
 import { useNow } from '@/hooks/session';
 import type { PatientRow } from '@/services/local/patientIndex';
 import { fullName } from '@/services/patients/patientDetails';
@@ -17,16 +18,23 @@ import { LetterRail } from './LetterRail';
 
 const SECTIONS_FROM = 30;
 
+/** The least that a patient's line takes up, and the bars above and below the list. */
+const LINE_HEIGHT = 63;
+const BARS_HEIGHT = 220;
+
 /** A patient, or the letter that heads a section. */
 type Item = PatientRow | string;
 
 function inSections(rows: PatientRow[]) {
   const items: Item[] = [];
   const starts = new Map<string, number>();
+  let initial;
   for (const row of rows) {
-    const initial = row.nameKey.charAt(0).toUpperCase();
-    const letter = initial === initial.toLowerCase() ? '#' : initial;
-    if (!starts.has(letter)) starts.set(letter, items.push(letter) - 1);
+    if (row.nameKey.charAt(0) !== initial) {
+      initial = row.nameKey.charAt(0);
+      const letter = initial === initial.toUpperCase() ? '#' : initial.toUpperCase();
+      if (!starts.has(letter)) starts.set(letter, items.push(letter) - 1);
+    }
     items.push(row);
   }
   return { items, starts };
@@ -37,10 +45,18 @@ type PatientLineProps = {
   now: Date;
   first: boolean;
   last: boolean;
+  onTouch: (patientId: string) => unknown;
   onOpen: (patientId: string) => void;
 };
 
-const PatientLine = memo(function PatientLine({ row, now, first, last, onOpen }: PatientLineProps) {
+const PatientLine = memo(function PatientLine({
+  row,
+  now,
+  first,
+  last,
+  onTouch,
+  onOpen,
+}: PatientLineProps) {
   const name = fullName(row);
   const visit = row.lastVisitAt ? `Last visit ${formatDate(row.lastVisitAt)}` : 'No visits';
   return (
@@ -51,6 +67,7 @@ const PatientLine = memo(function PatientLine({ row, now, first, last, onOpen }:
         last ? 'rounded-b-xl border-white' : 'border-hairline',
       )}
       onPress={() => onOpen(row.id)}
+      onPressIn={() => onTouch(row.id)}
     >
       <Avatar name={name} size={36} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-0.5">
@@ -66,72 +83,67 @@ const PatientLine = memo(function PatientLine({ row, now, first, last, onOpen }:
   );
 });
 
-type PatientListProps = {
-  rows: PatientRow[];
-  query: string;
-  Top?: ComponentType;
-  Empty: ComponentType;
-};
+type PatientListProps = { rows: PatientRow[]; query: string; top: ReactNode };
 
-export function PatientList({ rows, query, Top, Empty }: PatientListProps) {
+export function PatientList({ rows, query, top }: PatientListProps) {
   const navigation = useStaffNavigation();
   const now = useNow();
-  const list = useRef<FlashListRef<Item>>(null);
+  const { height } = useWindowDimensions();
+  const list = useRef<LongListRef>(null);
   const sections = useMemo(
     () => (!query && rows.length >= SECTIONS_FROM ? inSections(rows) : null),
     [rows, query],
   );
   const items: Item[] = sections?.items ?? rows;
+  const preload = usePreloadChart();
   const open = useCallback(
-    (patientId: string) => navigation.navigate('Patient', { patientId }),
-    [navigation],
+    (patientId: string) =>
+      void preload(patientId).then(
+        () => navigation.isFocused() && navigation.navigate('Patient', { patientId }),
+      ),
+    [preload, navigation],
   );
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  const draw = (item: Item, index: number) =>
+    typeof item === 'string' ? (
+      <Text
+        className={clsx('px-7 pb-1', index > 0 && 'pt-3')}
+        role="heading"
+        strong
+        tone="muted"
+        variant="footnote"
+      >
+        {item}
+      </Text>
+    ) : (
+      <PatientLine
+        first={typeof items[index - 1] !== 'object'}
+        last={typeof items[index + 1] !== 'object'}
+        now={now}
+        onOpen={open}
+        onTouch={preload}
+        row={item}
+      />
+    );
 
   return (
     <View className="flex-1 flex-row">
       <View className="flex-1">
-        <FlashList
-          data={items}
+        <LongList
+          draw={draw}
           getItemType={(item) => typeof item}
-          keyboardShouldPersistTaps="handled"
+          items={items}
           keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-          ListEmptyComponent={Empty}
-          ListHeaderComponent={Top}
-          maintainVisibleContentPosition={{ disabled: true }}
           ref={list}
-          renderItem={({ item, index }) =>
-            typeof item === 'string' ? (
-              <Text
-                className={clsx('px-7 pb-1', index > 0 && 'pt-3')}
-                role="heading"
-                strong
-                tone="muted"
-                variant="footnote"
-              >
-                {item}
-              </Text>
-            ) : (
-              <PatientLine
-                first={typeof items[index - 1] !== 'object'}
-                last={typeof items[index + 1] !== 'object'}
-                now={now}
-                onOpen={open}
-                row={item}
-              />
-            )
-          }
+          screenful={Math.max(1, Math.ceil((height - BARS_HEIGHT) / LINE_HEIGHT))}
+          subject={query}
+          top={top}
         />
       </View>
       {sections && (
         <LetterRail
           letters={[...sections.starts.keys()]}
-          onChoose={(letter) =>
-            void list.current?.scrollToIndex({
-              index: sections.starts.get(letter) ?? 0,
-              animated: false,
-            })
-          }
+          onChoose={(letter) => list.current?.scrollToIndex(sections.starts.get(letter) ?? 0)}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -10,7 +10,7 @@ import { Tappable } from '@/components/Tappable';
 import { Text } from '@/components/Text';
 import { useCurrentStaff } from '@/hooks/clinic';
 import { usePatientRows } from '@/hooks/patients';
-import { searchPatients } from '@/services/patients/search';
+import { searchAsTyped } from '@/services/patients/search';
 import { lockDevice } from '@/stores/access';
 
 import { useStaffNavigation } from '../routes';
@@ -45,33 +45,35 @@ const NoMatch = () => (
   <Hero icon="search" message="Try fewer letters, or a year of birth." title="No patient matches" />
 );
 
+const FoundPatients = memo(function FoundPatients({ query }: { query: string }) {
+  const rows = usePatientRows();
+  const present = useMemo(() => rows.filter(({ deletedAt }) => !deletedAt), [rows]);
+  const search = useMemo(() => searchAsTyped(present), [present]);
+  const found = useMemo(() => search(query), [search, query]);
+  const top = (
+    <>
+      {!query && <ResumeCards />}
+      {found.length === 0 && (present.length ? <NoMatch /> : <NoPatients />)}
+    </>
+  );
+  return <PatientList query={query} rows={found} top={top} />;
+});
+
 function SearchablePatients() {
   const navigation = useStaffNavigation();
-  const rows = usePatientRows();
   const [query, setQuery] = useState('');
-  const present = useMemo(() => rows.filter(({ deletedAt }) => !deletedAt), [rows]);
-  const found = useMemo(() => searchPatients(present, query), [present, query]);
-  const syncLine = useMemo(
-    () => (
-      <SyncLine
-        onShowSetAside={() => navigation.navigate('SetAside')}
-        onSignIn={() => navigation.navigate('SignInAgain')}
-      />
-    ),
-    [navigation],
-  );
+  // The list follows the field, so that drawing it never holds up a quick typist.
+  const listedQuery = useDeferredValue(query);
   return (
     <>
       <View className="px-4">
         <SearchField label="Search patients" onChange={setQuery} value={query} />
-        {syncLine}
+        <SyncLine
+          onShowSetAside={() => navigation.navigate('SetAside')}
+          onSignIn={() => navigation.navigate('SignInAgain')}
+        />
       </View>
-      <PatientList
-        Empty={present.length ? NoMatch : NoPatients}
-        Top={query ? undefined : ResumeCards}
-        query={query}
-        rows={found}
-      />
+      <FoundPatients query={listedQuery} />
     </>
   );
 }

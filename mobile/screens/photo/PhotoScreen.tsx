@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Measured } from '@/components/Measured';
 import { Notice } from '@/components/Notice';
 import { Hero } from '@/components/States';
@@ -63,9 +62,9 @@ function PhotoDetails({ photo }: { photo: Photo }) {
       />
       <Notice message={undo.error} />
       {!mark && (
-        <Card>
-          <NeverForMarketingSwitch photo={photo} />
-        </Card>
+        <View className="rounded-2xl bg-night-well">
+          <NeverForMarketingSwitch night photo={photo} />
+        </View>
       )}
       <View className="flex-row flex-wrap justify-center gap-2">
         <Button

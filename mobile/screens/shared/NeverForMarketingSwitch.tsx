@@ -3,16 +3,13 @@ import { PHOTO_REASONS, type Photo } from '@clinic/core';
 import { ChoiceRow } from '@/components/Row';
 import { toast } from '@/components/Toasts';
 import { useAction } from '@/hooks/useAction';
-import { saveWork } from '@/services/saveWork';
+import { editPhoto } from '@/services/photos/correctPhoto';
 import { requireActor } from '@/stores/signIn';
 
-/** A row for a `Card`. */
-export function NeverForMarketingSwitch({ photo }: { photo: Photo }) {
+export function NeverForMarketingSwitch({ photo, night }: { photo: Photo; night?: boolean }) {
   const mark = useAction(
     (neverForMarketing: boolean) =>
-      saveWork(requireActor().workspace, photo.patientId, () => ({
-        patch: [{ type: 'photo', recordId: photo.id, fields: { neverForMarketing } }],
-      })),
+      editPhoto(requireActor().workspace, photo, { neverForMarketing }),
     { onFail: toast.problem },
   );
   return (
@@ -22,6 +19,7 @@ export function NeverForMarketingSwitch({ photo }: { photo: Photo }) {
       kind="switch"
       onPress={() => mark.run(!photo.neverForMarketing)}
       title={PHOTO_REASONS.neverForMarketing}
+      tone={night ? 'white' : 'black'}
     />
   );
 }

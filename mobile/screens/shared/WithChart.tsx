@@ -22,7 +22,7 @@ type WithChartProps = {
 /** The loading, error and deleted states that every screen about one patient shares. */
 export function WithChart({ patientId, night, children }: WithChartProps) {
   const navigation = useStaffNavigation();
-  const { data: chart, error, refetch } = useChart(patientId);
+  const { chart, error, refetch } = useChart(patientId);
   if (chart && isOpen(chart)) return children(chart);
   return (
     <Screen night={night}>

@@ -45,7 +45,6 @@ export function ConsentForm({
   return (
     <Screen>
       <Header
-        oneLine
         right={<IconButton icon="lock-closed" label="Staff unlock" onPress={onLeave} />}
         title={patientName}
       />

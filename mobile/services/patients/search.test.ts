@@ -1,5 +1,5 @@
 import { nameKeyOf } from '../local/patientIndex';
-import { searchPatients } from './search';
+import { searchAsTyped, searchPatients } from './search';
 
 const rows = [
   ['José', 'Núñez', '1986-03-14'],
@@ -27,4 +27,10 @@ test.each([
   ['.*', []],
 ])('%j finds %j', (query, names) => {
   expect(searchPatients(rows, query).map(({ firstName }) => firstName)).toEqual(names);
+
+  const search = searchAsTyped(rows);
+  const prefixes = [...query].map((_, at) => query.slice(0, at + 1));
+  for (const typed of [...prefixes, ...prefixes.toReversed()]) {
+    expect(search(typed)).toEqual(searchPatients(rows, typed));
+  }
 });

@@ -26,6 +26,18 @@ export function searchPatients(rows: PatientRow[], query: string): PatientRow[] 
   }, rows);
 }
 
+/** The same search, for someone typing: each added letter looks only among the last matches. */
+export function searchAsTyped(rows: PatientRow[]): (query: string) => PatientRow[] {
+  let last = { typed: '', found: rows };
+  return (query) => {
+    const typed = foldText(query);
+    // A digit can widen the search: "1" is a day or a month, and "198" a decade.
+    const narrows = typed.startsWith(last.typed) && !/\d/.test(typed);
+    last = { typed, found: searchPatients(narrows ? last.found : rows, query) };
+    return last.found;
+  };
+}
+
 /** Another patient with this name and birth date. That is allowed, and worth a warning. */
 export function findNamesake(
   rows: PatientRow[],

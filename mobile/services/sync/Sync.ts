@@ -165,7 +165,7 @@ export class Sync {
   ): Promise<void> {
     try {
       await work();
-      this.activity.setState({ [slot]: null });
+      if (this.activity.getState()[slot]) this.activity.setState({ [slot]: null });
     } catch (error) {
       this.activity.setState({ [slot]: error });
       if (slot === 'recordsError' && isProblem(error, 'unauthorized')) {
