@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { formatDate } from '@clinic/core';
 
 import {
@@ -10,6 +9,7 @@ import {
   takePhoto,
   takeVisit,
 } from './support/camera';
+import { seriousViolations } from './support/layoutFaults';
 import { expect, test } from './support/test';
 
 test.describe('a visit', { tag: '@camera' }, () => {
@@ -193,10 +193,7 @@ test(
     ] as const) {
       await app.tap(...taps);
       await expect(app.button(landmark)).toBeVisible();
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(
-        violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
-      ).toEqual([]);
+      expect(await seriousViolations(page)).toEqual([]);
     }
   },
 );

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import AxeBuilder from '@axe-core/playwright';
 import { DAY_MS } from '@clinic/core';
 
 import {
@@ -14,6 +13,7 @@ import {
   withdrawConsent,
 } from './support/consent';
 import { SCREENS } from './support/screens';
+import { seriousViolations } from './support/layoutFaults';
 import { NURSE, OWNER, expect, test } from './support/test';
 
 const TAG = { tag: '@consent' };
@@ -191,8 +191,7 @@ test(
 test('the consent screens pass an accessibility scan', TAG, async ({ app, clinic, page }) => {
   async function scan(ready) {
     await expect(ready).toBeVisible();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+    expect(await seriousViolations(page)).toEqual([]);
   }
   await exportedPatient(clinic, ['marketing'], { expiresAt: daysAgo(1) });
   await openConsentTab(app);

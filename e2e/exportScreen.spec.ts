@@ -1,7 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { Exporter, addConsentingPatient } from './support/exports';
 import { SCREENS } from './support/screens';
+import { seriousViolations } from './support/layoutFaults';
 import { expect, test } from './support/test';
 
 const tagged = { tag: '@consent' };
@@ -32,8 +31,7 @@ test(
   tagged,
   async ({ app, clinic, page }) => {
     async function expectAccessible() {
-      const { violations } = await new AxeBuilder({ page }).analyze();
-      expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+      expect(await seriousViolations(page)).toEqual([]);
     }
     await addConsentingPatient(clinic, [
       { area: 'Lips' },
