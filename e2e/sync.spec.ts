@@ -150,7 +150,7 @@ test(
     await page.goto(app.url);
     await app.signIn();
     await expect(page.getByRole('progressbar', { name: 'First sync' })).toBeVisible();
-    await expect(app.button('Try again')).toBeVisible();
+    await expect(app.text('Offline')).toBeVisible();
     await page.unrouteAll();
     await app.reconnect();
     await app.unlock(NURSE);

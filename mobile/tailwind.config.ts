@@ -15,7 +15,8 @@ export default {
   // The app is always light. With the default, NativeWind's web runtime refuses that.
   darkMode: 'class',
   theme: {
-    colors,
+    // Tailwind's reset colours placeholders with `gray.400`.
+    colors: { ...colors, gray: { 400: colors.muted } },
     // Only text follows the reader's size setting, in a browser as on a phone.
     fontSize: mapValues(typeScale, ([size, line]): [string, string] => [rem(size), rem(line)]),
     spacing: {

@@ -42,15 +42,13 @@ export function ScrollColumn({ centred, children }: { centred?: boolean; childre
 
 type HeaderProps = {
   title?: string;
-  /** For a person's name, which may be any length. */
-  oneLine?: boolean;
   onBack?: () => void;
   left?: ReactNode;
   right?: ReactNode;
   night?: boolean;
 };
 
-export function Header({ title, oneLine, onBack, left, right, night }: HeaderProps) {
+export function Header({ title, onBack, left, right, night }: HeaderProps) {
   const Bar = night ? View : Column;
   return (
     <Bar className="min-h-15 flex-row items-center gap-2 px-4 py-2">
@@ -69,7 +67,7 @@ export function Header({ title, oneLine, onBack, left, right, night }: HeaderPro
         {title ? (
           <Text
             className="text-center"
-            numberOfLines={oneLine ? 1 : 3}
+            numberOfLines={3}
             role="heading"
             tone={night ? 'white' : 'black'}
             variant="headline"

@@ -13,7 +13,7 @@ import { CLOCK_SAVE_INTERVAL_MS } from '@/services/local/TrustedClock';
 import { cacheEntitlement } from '@/services/subscription/cacheEntitlement';
 import { localSubscription } from '@/services/subscription/localSubscription';
 import type { SubscriptionService } from '@/services/subscription/SubscriptionService';
-import { scheduleSync } from '@/services/sync/schedule';
+import { scheduleSync, type SyncSchedule } from '@/services/sync/schedule';
 import type { Sync } from '@/services/sync/Sync';
 import type { Workspace } from '@/services/workspace';
 
@@ -26,6 +26,7 @@ export type Session = {
   sync: Sync;
   pins: PinGuard;
   subscription: SubscriptionService;
+  syncNow: () => void;
   stop: () => void;
 };
 
@@ -60,13 +61,7 @@ function keepAccessCurrent(workspace: Workspace): Stop[] {
   ];
 }
 
-function keepSynced(sync: Sync, subscription: SubscriptionService): Stop[] {
-  const { syncNow, stop } = scheduleSync(sync.workspace.records, () =>
-    Promise.all([
-      sync.everything(),
-      cacheEntitlement(sync.workspace, subscription.getEntitlement()),
-    ]),
-  );
+function keepSynced(sync: Sync, { syncNow, stop }: SyncSchedule): Stop[] {
   return [
     stop,
     onConnectionChange(syncNow),
@@ -94,8 +89,11 @@ function dropCopiesOnPurge({ records }: Workspace): Stop {
 export function startSession(sync: Sync): Session {
   const { workspace } = sync;
   const subscription = localSubscription(sync, requireGrant);
+  const schedule = scheduleSync(workspace.records, () =>
+    Promise.all([sync.everything(), cacheEntitlement(workspace, subscription.getEntitlement())]),
+  );
   const stops = [
-    ...keepSynced(sync, subscription),
+    ...keepSynced(sync, schedule),
     dropCopiesOnPurge(workspace),
     ...keepAccessCurrent(workspace),
   ];
@@ -104,6 +102,7 @@ export function startSession(sync: Sync): Session {
     sync,
     subscription,
     pins: new PinGuard(workspace),
+    syncNow: schedule.syncNow,
     stop: () => stops.forEach((stop) => stop()),
   };
 }

@@ -64,15 +64,15 @@ async function enterClinic(
 ) {
   const installation = await Installation.open(device);
   const identity = await installation.identityFor(owner.serverUrl, clinicId, owner.email);
-  const open = useSignInStore.getState().session?.sync;
+  const open = useSignInStore.getState().session;
   const isOpen = open?.workspace.identity.storeName === identity.storeName;
-  const sync = isOpen ? open : new Sync(await openWorkspace(device, identity));
+  const sync = isOpen ? open.sync : new Sync(await openWorkspace(device, identity));
 
   await prepare?.(sync);
   const { saved, synced } = sync.signedIn(owner);
   synced.catch(() => undefined); // The sync line shows it, and the schedule tries again.
   await saved;
-  if (isOpen) return;
+  if (isOpen) return open.syncNow();
   await installation.setCurrent(identity);
   replaceSession(sync);
   await open?.workspace.records.close();

@@ -8,8 +8,3 @@
   content-visibility: hidden;
   pointer-events: none;
 }
-
-/* Tailwind's reset would replace the colour that each field asks for with a paler one. */
-input::placeholder {
-  color: var(--placeholderTextColor);
-}

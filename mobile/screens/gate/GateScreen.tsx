@@ -19,11 +19,16 @@ function CheckAgain() {
   const { workspace, subscription } = useSession();
   const status = useSyncStatus();
   const check = useAction(() => cacheEntitlement(workspace, subscription.getEntitlement()));
-  if (status.kind === 'upToDate' || status.kind === 'waiting') return null;
+  const going = status.kind === 'upToDate' || status.kind === 'waiting';
   return (
     <>
-      <Notice message={status.text} tone="caution" />
-      <Button busy={check.busy} label="Try again" onPress={check.run} />
+      <Notice message={going ? check.error : status.text} tone="caution" />
+      <Button
+        busy={check.busy}
+        label="Try again"
+        look={going ? 'white' : 'filled'}
+        onPress={check.run}
+      />
     </>
   );
 }

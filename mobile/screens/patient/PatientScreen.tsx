@@ -129,7 +129,6 @@ function PatientPage({
     <Screen>
       <Header
         onBack={() => navigation.goBack()}
-        oneLine
         right={
           <Button
             label="Edit"
