@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ViewProps } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -48,35 +48,46 @@ type HeaderProps = {
   night?: boolean;
 };
 
+/** With large text, the buttons can leave less than this. The title then gets a line of its own. */
+const MIN_TITLE_WIDTH = 110;
+
 export function Header({ title, onBack, left, right, night }: HeaderProps) {
+  const [squeezed, setSqueezed] = useState(false);
   const Bar = night ? View : Column;
+  const heading = title ? (
+    <Text
+      className="text-center"
+      numberOfLines={3}
+      role="heading"
+      tone={night ? 'white' : 'black'}
+      variant="headline"
+    >
+      {title}
+    </Text>
+  ) : null;
   return (
-    <Bar className="min-h-15 flex-row items-center gap-2 px-4 py-2">
-      <View className="min-w-20 flex-row">
-        {onBack && (
-          <IconButton
-            icon="chevron-back"
-            label="Back"
-            look={night ? 'night' : 'white'}
-            onPress={onBack}
-          />
-        )}
-        {left}
+    <Bar className="gap-1 px-4 py-2">
+      <View className="min-h-target flex-row items-center gap-2">
+        <View className="min-w-20 flex-row">
+          {onBack && (
+            <IconButton
+              icon="chevron-back"
+              label="Back"
+              look={night ? 'night' : 'white'}
+              onPress={onBack}
+            />
+          )}
+          {left}
+        </View>
+        <View
+          className="flex-1"
+          onLayout={({ nativeEvent }) => setSqueezed(nativeEvent.layout.width < MIN_TITLE_WIDTH)}
+        >
+          {!squeezed && heading}
+        </View>
+        <View className="min-w-20 flex-row justify-end gap-2">{right}</View>
       </View>
-      <View className="flex-1">
-        {title ? (
-          <Text
-            className="text-center"
-            numberOfLines={3}
-            role="heading"
-            tone={night ? 'white' : 'black'}
-            variant="headline"
-          >
-            {title}
-          </Text>
-        ) : null}
-      </View>
-      <View className="min-w-20 flex-row justify-end gap-2">{right}</View>
+      {squeezed && heading}
     </Bar>
   );
 }

@@ -11,6 +11,7 @@ export function useFormAction<Typed extends FieldValues, Cleaned, Result>(option
   work: (values: Cleaned) => Promise<Result>;
   onDone?: (result: Result) => void;
 }) {
+  'use no memo'; // react-hook-form changes its state in place, which the React Compiler can't see.
   const form = useForm<Typed, unknown, Cleaned>({
     resolver: zodResolver(options.schema),
     defaultValues: options.initial as DefaultValues<Typed>,

@@ -45,15 +45,15 @@ export function BirthDateFields({ control, trigger }: BirthDateFieldsProps) {
         Date of birth
       </Text>
       <View className="flex-row gap-3">
-        <FormField className="flex-[2]" label="Day" placeholder="DD" {...box('day', 'month')} />
+        <FormField className="flex-[4]" label="Day" placeholder="DD" {...box('day', 'month')} />
         <FormField
-          className="flex-[2]"
+          className="flex-[5]"
           label="Month"
 
           placeholder="MM"
           {...box('month', 'year')}
         />
-        <FormField className="flex-[3]" label="Year" placeholder="YYYY" {...box('year')} />
+        <FormField className="flex-[6]" label="Year" placeholder="YYYY" {...box('year')} />
       </View>
       <FieldNote
         error={error}

@@ -21,6 +21,7 @@ const PARTS = [
 
 /** Beside Submit, because the errors themselves may have scrolled out of sight. */
 function StillNeeded({ control }: Pick<Answering, 'control'>) {
+  'use no memo'; // `errors` changes in place.
   const { errors } = useFormState({ control });
   const missing = PARTS.flatMap(([name, words]) => (errors[name] ? words : [])).join(', ');
   return <Notice message={missing && `Still needed above: ${missing}.`} tone="caution" />;
