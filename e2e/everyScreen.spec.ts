@@ -34,10 +34,10 @@ for (const [tour, stops] of Object.entries(TOURS)) {
       'a lock from any screen or dialog leaves no trace of a patient',
       { tag: '@lock' },
       ({ app, page }) =>
-        walk(app, stops, async () => {
+        walk(app, stops, async (name) => {
           await app.leaveAndReturn();
           await expect(page.getByRole('radiogroup', { name: 'Staff' })).toBeVisible();
-          expect(await page.locator('body').innerHTML()).not.toMatch(PATIENT_TRACE);
+          expect(await page.locator('body').innerHTML(), name).not.toMatch(PATIENT_TRACE);
           expect([await page.title(), page.url()]).toEqual(['Clinic Photo Consent', `${app.url}/`]);
         }),
     );

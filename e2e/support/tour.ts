@@ -1,4 +1,4 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { OWNER } from '../../demo/SampleClinic';
 import type { App } from './App';
@@ -127,7 +127,7 @@ export const TOURS: Record<string, Record<string, Step[]>> = {
   },
 };
 
-export async function goTo(app: App, steps: Step[]) {
+async function goTo(app: App, steps: Step[]) {
   for (const step of steps) await (typeof step === 'function' ? step(app) : app.tap(step));
 }
 
@@ -139,11 +139,9 @@ export async function walk(
 ) {
   await app.join();
   for (const [name, steps] of Object.entries(stops)) {
-    await test.step(name, async () => {
-      await goTo(app, steps);
-      await inspect(name);
-      await app.leaveAndReturn();
-      await app.unlock();
-    });
+    await goTo(app, steps);
+    await inspect(name);
+    await app.leaveAndReturn();
+    await app.unlock();
   }
 }
