@@ -3,6 +3,7 @@ import { LIMITS, judgeExport, usablePhotos, type Photo, type Purpose } from '@cl
 import { Problem } from '../errors';
 import type { Chart } from '../local/chart';
 import type { Snapshot } from '../local/LocalRecords';
+import { presentPatient } from '../patients/patientDetails';
 import { describePhoto } from './packPhotos';
 
 export type ExportRequest = {
@@ -31,7 +32,7 @@ export function passGate(
   now: Date,
 ): { photos: Photo[]; consentId: string } {
   if (state.syncedAt === null) refuse(NEVER_SYNCED);
-  if (chart.patient?.deletedAt !== null) refuse('This patient has been deleted.');
+  presentPatient(chart);
 
   const wanted = new Set(photoIds);
   const photos = chart.photos.filter(({ id }) => wanted.has(id));

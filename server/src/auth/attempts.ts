@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@clinic/core';
+import { MINUTE_MS, SECOND_MS, countOf } from '@clinic/core';
 import { Semaphore } from 'async-mutex';
 import ipaddr from 'ipaddr.js';
 
@@ -20,7 +20,7 @@ function tooManyTries(waitMs: number) {
   const minutes = Math.ceil(waitMs / MINUTE_MS);
   return new ApiError(
     'rate_limited',
-    `Too many tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}.`,
+    `Too many tries. Try again in ${countOf(minutes, 'minute')}.`,
     { 'retry-after': Math.ceil(waitMs / SECOND_MS) },
   );
 }
